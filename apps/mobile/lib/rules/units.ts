@@ -1,0 +1,33 @@
+import type { Units } from './records';
+
+const KG_PER_LB = 0.45359237;
+
+export const fromKg = (kg: number, units: Units) => (units === 'kg' ? kg : kg / KG_PER_LB);
+export const toKg = (value: number, units: Units) => (units === 'kg' ? value : value * KG_PER_LB);
+
+/** Reads "4.5" and "4,5" alike. Anything else, such as "4.5kg" or "1e2", gives null. */
+export function parseDecimal(text: string): number | null {
+  const trimmed = text.trim();
+  return /^(\d+[.,]?\d*|[.,]\d+)$/.test(trimmed) ? Number(trimmed.replace(',', '.')) : null;
+}
+
+// Building a formatter is slow on phones, and lists format a number in every row.
+const formatters = new Map<string, Intl.NumberFormat>();
+
+export function formatNumber(value: number, language: string, maximumFractionDigits: number) {
+  const key = `${language} ${maximumFractionDigits}`;
+  const formatter =
+    formatters.get(key) ??
+    new Intl.NumberFormat(language, { maximumFractionDigits, useGrouping: false });
+  formatters.set(key, formatter);
+  return formatter.format(value);
+}
+
+/** A weight without its unit: to the gram below 1, where a kitten's gain is counted in grams. */
+export function formatWeightValue(kg: number, units: Units, language: string) {
+  const value = fromKg(kg, units);
+  return formatNumber(value, language, value < 1 ? 3 : 2);
+}
+
+export const formatWeight = (kg: number, units: Units, language: string) =>
+  `${formatWeightValue(kg, units, language)} ${units}`;

@@ -1,0 +1,66 @@
+import { all, bestEffort, inTurn, put, remove } from './appStore';
+import { services } from './services';
+
+// A photo is deleted only when it was noted for deletion and no record names it. Files are never
+// swept merely for lacking a record, because a failed read can make storage look empty.
+
+const holds: string[] = [];
+
+const photosInUse = () =>
+  new Set(
+    (['pets', 'moments', 'identifications', 'pendingPhotos'] as const).flatMap((collection) =>
+      all(collection).map(({ photoUri }) => photoUri),
+    ),
+  );
+
+export const noteForDeletion = (names: (string | null | undefined)[]) =>
+  put(
+    'photosToDelete',
+    names.flatMap((name) => (name ? [{ id: name }] : [])),
+  );
+
+export async function deleteNotedPhotos() {
+  const due = all('photosToDelete')
+    .map(({ id }) => id)
+    .filter((name) => !holds.includes(name));
+  if (due.length === 0) return;
+  const inUse = photosInUse();
+  for (const name of due) if (!inUse.has(name)) await services.photos.remove(name);
+  await remove('photosToDelete', due);
+}
+
+/** Makes a change after which `name` is no longer wanted, then deletes that file. */
+export async function droppingPhoto(name: string | null | undefined, change: () => Promise<void>) {
+  await noteForDeletion([name]);
+  await change();
+  await bestEffort(deleteNotedPhotos());
+}
+
+/** Hands `save` a new copy of the photo, and deletes the copy if the save fails. */
+export async function withPhotoCopy(sourceUri: string, save: (name: string) => Promise<void>) {
+  const name = await services.photos.keep(sourceUri);
+  try {
+    await save(name);
+  } catch (error) {
+    await bestEffort(services.photos.remove(name));
+    throw error;
+  }
+  return name;
+}
+
+/**
+ * Keeps a file in place although its record may go: while a screen shows it, or while Undo is on
+ * offer. Returns the function that lets go.
+ */
+export function holdPhoto(name: string) {
+  holds.push(name);
+  let held = true;
+  return () => {
+    if (!held) return;
+    held = false;
+    holds.splice(holds.indexOf(name), 1);
+    void bestEffort(inTurn(deleteNotedPhotos));
+  };
+}
+
+export const photoUriOf = (name: string) => services.photos.uriOf(name);

@@ -1,0 +1,10 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { photoStore } from '@/lib/photoStore';
+import { createStorageRepository } from '@/lib/repository/storageRepository';
+
+/** The outside things that the store acts on. Tests put in-memory versions here. */
+export const services = {
+  repository: createStorageRepository(AsyncStorage),
+  photos: photoStore,
+};
