@@ -1,0 +1,68 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { themedStyles, useTheme } from '@/hooks/useTheme';
+import type { ToastOptions } from '@/lib/toast';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+const config: ToastConfig = {
+  // The library renders its default type until the first toast is shown.
+  success: () => null,
+  message: (params) => (params.isVisible ? <Message {...params} /> : null),
+};
+
+/** Toasts come from the top, so that none can cover the disclaimer at the foot of Result. */
+export function ToastHost() {
+  const { space } = useTheme();
+  const { top } = useSafeAreaInsets();
+  return <Toast config={config} position="top" topOffset={top + space.sm} />;
+}
+
+function Message({ text1, props: { tone, action }, hide }: ToastConfigParams<ToastOptions>) {
+  const styles = useStyles();
+  const failed = tone === 'error';
+  return (
+    <View role="status" style={styles.toast}>
+      <Icon
+        name={failed ? 'alert-circle' : 'checkmark-circle'}
+        color={failed ? 'danger' : 'accent'}
+      />
+      <AppText style={styles.message}>{text1}</AppText>
+      {action && (
+        <Touchable
+          style={styles.action}
+          onPress={() => {
+            hide();
+            action.onPress();
+          }}
+        >
+          <AppText variant="row" color="accent">
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, radius, space, size }) => ({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    width: '92%',
+    maxWidth: size.content,
+    minHeight: 52,
+    paddingHorizontal: space.md,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.raised,
+  },
+  message: { flex: 1, paddingVertical: space.sm },
+  action: { justifyContent: 'center', paddingHorizontal: space.xs },
+}));

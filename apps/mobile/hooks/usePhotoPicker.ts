@@ -1,0 +1,37 @@
+import { useRef, useState } from 'react';
+
+import { useOnForeground } from '@/hooks/useOnForeground';
+import { hasAccess, pickPhoto, type PhotoProblem, type PhotoSource } from '@/lib/photoPicker';
+
+/**
+ * Take photo and Choose photo, for any screen. `onPhoto` owns the temporary JPEG that it is given,
+ * and ends with `discardTemporary`; if it rejects, the user is told that the photo was not kept.
+ */
+export function usePhotoPicker(onPhoto: (uri: string) => unknown) {
+  const open = useRef(false);
+  const [preparing, setPreparing] = useState(false);
+  const [problem, setProblem] = useState<PhotoProblem>();
+
+  useOnForeground(async () => {
+    const denied = problem === 'cameraDenied' ? 'camera' : problem === 'libraryDenied' && 'library';
+    if (denied && (await hasAccess(denied))) setProblem(undefined);
+  });
+
+  async function pick(source: PhotoSource) {
+    if (open.current) return;
+    open.current = true;
+    setProblem(undefined);
+    try {
+      const outcome = await pickPhoto(source, () => setPreparing(true));
+      setProblem(outcome.problem);
+      if (outcome.uri) await onPhoto(outcome.uri);
+    } catch {
+      setProblem('notKept');
+    } finally {
+      open.current = false;
+      setPreparing(false);
+    }
+  }
+
+  return { pick, preparing, problem };
+}
