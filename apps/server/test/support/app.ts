@@ -8,7 +8,7 @@ export const BEAGLE = { species: 'dog', candidates: [{ name: 'Beagle', confidenc
 
 /** The HTTP layer on a free port, over a stand-in for the model that the test can hold or fail. */
 export async function startApp(environment = {}) {
-  const identify = vi.fn(async (..._args: any[]): Promise<any> => BEAGLE);
+  const identify = vi.fn().mockResolvedValue(BEAGLE);
   const logs: any[] = [];
   const logger = pino({ base: null }, { write: (line) => logs.push(JSON.parse(line)) });
   const settings = readSettings({ PORT: '0', ...environment });
