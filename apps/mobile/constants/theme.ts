@@ -17,6 +17,7 @@ const colors = {
   /** Dark enough to keep 4.5:1 for text and accent over a white photo. */
   scrim: 'rgba(10, 14, 26, 0.84)',
   backdrop: '#000000',
+  track: 'rgba(245, 240, 232, 0.14)',
 };
 
 /** `maxScale` limits how far the phone's text size enlarges a style; large styles need less. */

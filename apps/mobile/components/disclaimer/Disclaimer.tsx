@@ -27,7 +27,7 @@ export function Disclaimer({ species, pinned }: DisclaimerProps) {
     <Touchable
       role="link"
       testID="disclaimer"
-      onPress={() => router.push({ pathname: '/vet-signs', params: species && { species } })}
+      onPress={() => router.navigate({ pathname: '/vet-signs', params: species && { species } })}
       style={[
         styles.disclaimer,
         pinned ? [styles.pinned, { paddingBottom: Math.max(bottom, space.md) }] : styles.inline,

@@ -1,7 +1,10 @@
 import { Stack } from 'expo-router';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { usePhotoRecovery } from '@/hooks/usePhotoRecovery';
+
 export function RootStack() {
+  usePhotoRecovery();
   const animation = useReducedMotion() ? 'none' : 'default';
   return <Stack screenOptions={{ headerShown: false, presentation: 'card', animation }} />;
 }

@@ -15,11 +15,10 @@ const config: ToastConfig = {
   message: (params) => (params.isVisible ? <Message {...params} /> : null),
 };
 
-/** Toasts come from the top, so that none can cover the disclaimer at the foot of Result. */
 export function ToastHost() {
   const { space } = useTheme();
-  const { top } = useSafeAreaInsets();
-  return <Toast config={config} position="top" topOffset={top + space.sm} />;
+  const { top, bottom } = useSafeAreaInsets();
+  return <Toast config={config} topOffset={top + space.sm} bottomOffset={bottom + space.lg} />;
 }
 
 function Message({ text1, props: { tone, action }, hide }: ToastConfigParams<ToastOptions>) {
@@ -36,8 +35,8 @@ function Message({ text1, props: { tone, action }, hide }: ToastConfigParams<Toa
         <Touchable
           style={styles.action}
           onPress={() => {
-            hide();
             action.onPress();
+            hide();
           }}
         >
           <AppText variant="row" color="accent">

@@ -1,4 +1,9 @@
+export { default as breed } from './breed.json';
 export { default as common } from './common.json';
 export { default as disclaimer } from './disclaimer.json';
+export { default as history } from './history.json';
+export { default as identify } from './identify.json';
 export { default as launch } from './launch.json';
 export { default as photo } from './photo.json';
+export { default as result } from './result.json';
+export { default as vet } from './vet.json';

@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import { memo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { Thumbnail } from '@/components/photo/Thumbnail';
+import { headline, percentText } from '@/components/result/verdictText';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { deleteWithUndo } from '@/hooks/useHistory';
+import { themedStyles } from '@/hooks/useTheme';
+import { formatDate } from '@/lib/rules/dates';
+import type { Identification } from '@/lib/rules/records';
+import { verdictOf } from '@/lib/rules/verdict';
+
+export const HistoryRow = memo(function HistoryRow({ record }: { record: Identification }) {
+  const { t, i18n } = useTranslation();
+  const styles = useStyles();
+  const swipeable = useRef<SwipeableMethods>(null);
+  // In a browser, the mouse drag that swipes a row also ends in a click.
+  const dragged = useRef(false);
+  const verdict = verdictOf(record);
+  const best = record.candidates[0];
+  const details = [
+    best && percentText(t, best),
+    verdict.kind === 'unsure' && t('history.unsure'),
+    formatDate(record.createdAt, i18n.language),
+  ];
+
+  const open = () => {
+    if (!dragged.current)
+      router.navigate({ pathname: '/result', params: { id: record.id, from: 'history' } });
+  };
+  const remove = async () => {
+    if (!(await deleteWithUndo(record))) swipeable.current?.close();
+  };
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      containerStyle={styles.container}
+      rightThreshold={96}
+      renderRightActions={() => (
+        <View aria-hidden style={styles.delete}>
+          <Icon name="trash-outline" color="danger" />
+          <AppText variant="row" color="danger">
+            {t('common.delete')}
+          </AppText>
+        </View>
+      )}
+      onSwipeableOpenStartDrag={() => (dragged.current = true)}
+      onSwipeableClose={() => (dragged.current = false)}
+      onSwipeableOpen={remove}
+    >
+      <Card flush>
+        <Row
+          role="link"
+          title={best?.name ?? headline(t, verdict)}
+          subtitle={details.filter(Boolean).join(' · ')}
+          leading={<Thumbnail name={record.photoUri} size={56} />}
+          accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+          onAccessibilityAction={({ nativeEvent }) =>
+            nativeEvent.actionName === 'delete' && remove()
+          }
+          onPress={open}
+          style={styles.row}
+        />
+      </Card>
+    </Swipeable>
+  );
+});
+
+const useStyles = themedStyles(({ colors, radius, space }) => ({
+  container: { marginBottom: 10, borderRadius: radius.card },
+  row: { paddingLeft: space.md },
+  delete: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    backgroundColor: colors.dangerWash,
+  },
+}));

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { useLargeText } from '@/hooks/useLargeText';
+import { themedStyles } from '@/hooks/useTheme';
+import type { PhotoSource } from '@/lib/photoPicker';
+import type { FailureReason } from '@/lib/recognizer/types';
+
+interface IdentifyActionsProps {
+  hasPhoto: boolean;
+  failure?: Exclude<FailureReason, 'photoLost'>;
+  onSend: () => void;
+  onPick: (source: PhotoSource) => void;
+}
+
+const ICONS_FIT_FROM = 360;
+
+export function IdentifyActions({ hasPhoto, failure, onSend, onPick }: IdentifyActionsProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const sideBySide = !useLargeText() && hasPhoto;
+  const icons = useWindowDimensions().width >= ICONS_FIT_FROM || !sideBySide;
+  return (
+    <>
+      {failure && (
+        <Notice
+          tone="danger"
+          icon="cloud-offline-outline"
+          title={t('identify.failed')}
+          message={t(`identify.reason.${failure}`)}
+        />
+      )}
+      {hasPhoto && (
+        <Button
+          label={failure ? t('common.retry') : t('identify.send')}
+          icon={failure ? 'refresh' : 'scan'}
+          onPress={onSend}
+        />
+      )}
+      <View style={[styles.sources, sideBySide && styles.row]}>
+        <Button
+          label={t('photo.take')}
+          icon={icons ? 'camera' : undefined}
+          variant={hasPhoto ? 'secondary' : 'primary'}
+          onPress={() => onPick('camera')}
+          style={styles.source}
+        />
+        <Button
+          label={t('photo.choose')}
+          icon={icons ? 'images-outline' : undefined}
+          variant="secondary"
+          onPress={() => onPick('library')}
+          style={styles.source}
+        />
+      </View>
+    </>
+  );
+}
+
+const useStyles = themedStyles(({ space }) => ({
+  sources: { gap: space.md },
+  row: { flexDirection: 'row' },
+  source: { flexGrow: 1 },
+}));

@@ -1,0 +1,109 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Art } from '@/components/ui/Art';
+import { IconButton } from '@/components/ui/IconButton';
+import { PhotoBackdrop, WholePhoto } from '@/components/ui/WholePhoto';
+import { useShortScreen } from '@/hooks/useShortScreen';
+import { themedStyles } from '@/hooks/useTheme';
+
+interface ViewfinderProps {
+  photoUri: string | undefined;
+  /** Nothing is chosen or on its way, so the frame invites a photo. */
+  empty: boolean;
+  /** A message below needs the room. */
+  compact: boolean;
+  onDiscard?: () => void;
+}
+
+const CORNERS = ['topLeft', 'topRight', 'bottomLeft', 'bottomRight'] as const;
+
+export function Viewfinder({ photoUri, empty, compact, onDiscard }: ViewfinderProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const short = useShortScreen();
+  return (
+    <View style={styles.frame}>
+      <PhotoBackdrop uri={photoUri} />
+      {empty ? (
+        <View style={styles.invitation}>
+          <Art name="pair" size={short ? 76 : 150} />
+          {!(short && compact) && (
+            <>
+              <AppText role="heading" aria-level={2} variant="section" centered>
+                {t('identify.question')}
+              </AppText>
+              <AppText color="quiet" centered>
+                {t('identify.hint')}
+              </AppText>
+            </>
+          )}
+        </View>
+      ) : (
+        <WholePhoto
+          uri={photoUri}
+          label={t('identify.yourPhoto')}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {onDiscard ? (
+        <View style={styles.discard}>
+          <IconButton icon="trash-outline" label={t('identify.discard')} onPress={onDiscard} />
+        </View>
+      ) : (
+        CORNERS.map((corner) => <View key={corner} style={[styles.corner, styles[corner]]} />)
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, radius, space }) => ({
+  frame: {
+    flexGrow: 1,
+    minHeight: 120,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  invitation: { alignItems: 'center', gap: space.xs, padding: space.xl },
+  discard: { position: 'absolute', top: space.md, right: space.md },
+  corner: {
+    position: 'absolute',
+    width: 28,
+    height: 28,
+    margin: space.md,
+    borderColor: colors.accent,
+  },
+  topLeft: {
+    top: 0,
+    left: 0,
+    borderTopWidth: 2,
+    borderLeftWidth: 2,
+    borderTopLeftRadius: space.lg,
+  },
+  topRight: {
+    top: 0,
+    right: 0,
+    borderTopWidth: 2,
+    borderRightWidth: 2,
+    borderTopRightRadius: space.lg,
+  },
+  bottomLeft: {
+    bottom: 0,
+    left: 0,
+    borderBottomWidth: 2,
+    borderLeftWidth: 2,
+    borderBottomLeftRadius: space.lg,
+  },
+  bottomRight: {
+    bottom: 0,
+    right: 0,
+    borderBottomWidth: 2,
+    borderRightWidth: 2,
+    borderBottomRightRadius: space.lg,
+  },
+}));

@@ -1,0 +1,98 @@
+import { getBreed, type Breed, type Species } from '@petbreed/catalog';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { FactRow } from '@/components/ui/Row';
+import { Sheet } from '@/components/ui/Sheet';
+import type { Pet } from '@/lib/rules/records';
+import { showToast } from '@/lib/toast';
+import { assignToPet } from '@/store/identifications';
+
+import { AssignChoices } from './AssignChoices';
+
+interface AssignSheetProps {
+  visible: boolean;
+  identificationId: string;
+  species: Species;
+  /** Best first. */
+  breeds: Breed[];
+  pets: Pet[];
+  onClose: () => void;
+  onCreatePet: () => void;
+}
+
+/** Choose, then confirm. Both steps share one sheet, because iOS cannot chain two. */
+export function AssignSheet(props: AssignSheetProps) {
+  const { visible, identificationId, species, breeds, pets, onClose, onCreatePet } = props;
+  const { t } = useTranslation();
+  const [chosenBreed, setBreed] = useState<Breed>();
+  const [pet, setPet] = useState<Pet>();
+  const [failed, setFailed] = useState(false);
+  const afterClosing = useRef<() => void>(undefined);
+  const breed = chosenBreed ?? breeds[0];
+  if (!breed) return null;
+
+  const breedNameOf = ({ breedId }: Pet) =>
+    getBreed(breedId ?? '')?.name ?? t('result.assign.noBreed');
+
+  const closeThen = (next: () => void) => {
+    afterClosing.current = next;
+    onClose();
+  };
+
+  const confirm = ({ id, name }: Pet) =>
+    assignToPet({ identificationId, petId: id, breedId: breed.id }).then(
+      () => closeThen(() => showToast(t('result.assign.done', { pet: name, breed: breed.name }))),
+      () => setFailed(true),
+    );
+
+  const finish = () => {
+    setBreed(undefined);
+    setPet(undefined);
+    setFailed(false);
+    afterClosing.current?.();
+    afterClosing.current = undefined;
+  };
+
+  return (
+    <Sheet
+      visible={visible}
+      title={pet ? t('result.assign.question', { pet: pet.name }) : t('result.assign.action')}
+      onClose={onClose}
+      onClosed={finish}
+    >
+      {pets.length === 0 && (
+        <>
+          <AppText color="quiet">{t(`result.assign.noPets.${species}`)}</AppText>
+          <Button label={t('result.createPet')} onPress={() => closeThen(onCreatePet)} />
+        </>
+      )}
+      {pets.length > 0 && !pet && (
+        <AssignChoices
+          breeds={breeds}
+          breed={breed}
+          pets={pets}
+          breedNameOf={breedNameOf}
+          onBreed={setBreed}
+          onPet={setPet}
+        />
+      )}
+      {pet && (
+        <>
+          <Card>
+            <FactRow label={t('result.assign.oldBreed')} value={breedNameOf(pet)} />
+            <FactRow label={t('result.assign.newBreed')} value={breed.name} />
+          </Card>
+          <AppText color="quiet">{t('result.assign.effect')}</AppText>
+          {failed && <Notice tone="danger" message={t('common.saveFailed')} />}
+          <Button label={t('result.assign.confirm')} onPress={() => confirm(pet)} />
+          <Button label={t('common.cancel')} variant="plain" onPress={onClose} />
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,35 @@
+import { useEffect, useState } from 'react';
+
+import type { Identification } from '@/lib/rules/records';
+import { useAppStore } from '@/store/appStore';
+import { markOpened, setSaved, useIdentifyFlow } from '@/store/identifyFlow';
+import { holdPhoto } from '@/store/photos';
+
+const useStoredResult = (id: string | undefined) =>
+  useAppStore((state) => state.identifications.find((record) => record.id === id));
+
+/** The result with this id, new or from History. It stays on screen when its record is removed. */
+export function useResult(id: string | undefined): Identification | undefined {
+  const stored = useStoredResult(id);
+  const latest = useIdentifyFlow((flow) => (flow.latest?.id === id ? flow.latest : undefined));
+  const [lastStored, setLastStored] = useState(stored);
+  if (stored && stored !== lastStored) setLastStored(stored);
+
+  const record = stored ?? lastStored ?? latest;
+  const photo = record?.photoUri;
+  useEffect(() => (photo ? holdPhoto(photo) : undefined), [photo]);
+  useEffect(() => {
+    if (latest) markOpened(latest);
+  }, [latest]);
+  return record;
+}
+
+export function useSaveToHistory(record: Identification) {
+  const inHistory = useStoredResult(record.id) !== undefined;
+  const writing = useIdentifyFlow((flow) => flow.writing);
+  return {
+    saved: writing?.id === record.id ? writing.saved : inHistory,
+    failed: useIdentifyFlow((flow) => flow.failedId === record.id),
+    setSaved: (saved: boolean) => void setSaved(record, saved),
+  };
+}
