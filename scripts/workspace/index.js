@@ -1,7 +1,7 @@
 // The root commands. Plain JavaScript on Node's own modules, since it runs before any install.
 import { resolve } from 'node:path';
 import { commands } from './commands.js';
-import { installDependencies } from './install.js';
+import { installDependencies, refuseLinkedGitInstall } from './install.js';
 import { callerDir, stopWithParent } from './processes.js';
 
 const [name = '', ...args] = process.argv.slice(2);
@@ -21,6 +21,7 @@ try {
   const isInsidePnpm = name === 'prepare' && process.env.npm_config_user_agent?.startsWith('pnpm');
   if (!isInsidePnpm) {
     stopWithParent();
+    refuseLinkedGitInstall();
     await installDependencies();
     await command(args);
   }

@@ -18,3 +18,14 @@ export async function installDependencies() {
   await runPnpm('Installing dependencies', 'install --frozen-lockfile --ignore-scripts');
   writeFileSync(stampFile, stamp);
 }
+
+/**
+ * npm prepares a global install from git by linking its temporary clone into place, then deletes
+ * the clone, which ends in pages of ENOENT. Stop before that, with the flag that avoids it.
+ */
+export function refuseLinkedGitInstall() {
+  const { _PACOTE_NO_PREPARE_: gitUrl, npm_config_global, npm_config_install_links } = process.env;
+  if (gitUrl && npm_config_global === 'true' && npm_config_install_links !== 'true') {
+    throw new Error('To install globally from git, add --install-links to the npm command.');
+  }
+}
