@@ -2,6 +2,7 @@ import { NewerFormatError } from '@/lib/repository/types';
 
 import { bestEffort, inTurn, useAppStore } from './appStore';
 import { settlePendingPhoto } from './pendingPhoto';
+import { finishPetDeletions } from './pets';
 import { deleteNotedPhotos } from './photos';
 import { services } from './services';
 
@@ -18,5 +19,6 @@ export const loadStore = () =>
       return;
     }
     await bestEffort(settlePendingPhoto());
+    await bestEffort(finishPetDeletions());
     await bestEffort(deleteNotedPhotos());
   });

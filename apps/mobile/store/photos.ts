@@ -1,4 +1,6 @@
-import { all, bestEffort, inTurn, put, remove } from './appStore';
+import { upsert } from '@/lib/rules/records';
+
+import { all, bestEffort, inTurn, put, remove, useAppStore } from './appStore';
 import { services } from './services';
 
 // A photo is deleted only when it was noted for deletion and no record names it. Files are never
@@ -13,11 +15,13 @@ const photosInUse = () =>
     ),
   );
 
-export const noteForDeletion = (names: (string | null | undefined)[]) =>
-  put(
-    'photosToDelete',
-    names.flatMap((name) => (name ? [{ id: name }] : [])),
+/** If the note cannot be stored it is kept in memory, so that a full disk can still be freed. */
+export async function noteForDeletion(names: (string | null | undefined)[]) {
+  const notes = names.flatMap((name) => (name ? [{ id: name }] : []));
+  await put('photosToDelete', notes).catch(() =>
+    useAppStore.setState({ photosToDelete: upsert(all('photosToDelete'), notes) }),
   );
+}
 
 export async function deleteNotedPhotos() {
   const due = all('photosToDelete')
@@ -62,5 +66,12 @@ export function holdPhoto(name: string) {
     void bestEffort(inTurn(deleteNotedPhotos));
   };
 }
+
+/** Copies in a photo for a form. Unless a record names it by then, `release` deletes it. */
+export const borrowPhoto = (sourceUri: string) =>
+  inTurn(async () => {
+    const name = await withPhotoCopy(sourceUri, (copy) => noteForDeletion([copy]));
+    return { name, release: holdPhoto(name) };
+  });
 
 export const photoUriOf = (name: string) => services.photos.uriOf(name);

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { notifier } from '@/lib/notifier';
 import { photoStore } from '@/lib/photoStore';
 import { createStorageRepository } from '@/lib/repository/storageRepository';
 
@@ -7,4 +8,5 @@ import { createStorageRepository } from '@/lib/repository/storageRepository';
 export const services = {
   repository: createStorageRepository(AsyncStorage),
   photos: photoStore,
+  notifier,
 };

@@ -32,7 +32,7 @@ const id = z.string().min(1);
 const timestamp = z.number().min(-8.64e15).max(8.64e15);
 const isoDate = z.iso.date();
 /** A file name in the photo store, never a path: the iOS document path changes on update. */
-const photoName = z.string().regex(/^[\w-]+\.jpg$/);
+export const photoName = z.string().regex(/^[\w-]+\.jpg$/);
 
 export const petSchema = z.object({
   id,
@@ -117,7 +117,7 @@ export const collectionSchemas = {
   /** A form that opened the camera or library, behind which Android may destroy the app. */
   formDrafts: z.object({
     id: z.literal(ONLY),
-    form: z.enum(['pet', 'moment']),
+    pathname: z.string(),
     params: z.record(z.string(), z.string()),
     values: z.record(z.string(), z.union([z.string(), z.boolean(), z.null()])),
   }),

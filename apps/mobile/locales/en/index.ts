@@ -1,9 +1,16 @@
 export { default as breed } from './breed.json';
 export { default as common } from './common.json';
 export { default as disclaimer } from './disclaimer.json';
+export { default as forms } from './forms.json';
+export { default as growth } from './growth.json';
+export { default as health } from './health.json';
 export { default as history } from './history.json';
 export { default as identify } from './identify.json';
 export { default as launch } from './launch.json';
+export { default as pets } from './pets.json';
 export { default as photo } from './photo.json';
+export { default as reminders } from './reminders.json';
 export { default as result } from './result.json';
+export { default as settings } from './settings.json';
+export { default as today } from './today.json';
 export { default as vet } from './vet.json';

@@ -1,0 +1,35 @@
+import { useTextStyle } from '@/hooks/useTextStyle';
+
+import type { DateControlProps } from './controls';
+import { useFieldStyles } from './Field';
+
+/** The browser's own date or time input, which brings its own picker. */
+export function DateControl(props: DateControlProps) {
+  const { label, mode, value, onChange, earliest, latest, invalid, focusRef } = props;
+  const shared = useFieldStyles();
+  const { fontFamily, fontSize, color } = useTextStyle('input', value ? 'text' : 'quiet');
+  const { paddingHorizontal, ...box } = { ...shared.box, ...(invalid && shared.invalid) };
+  return (
+    <input
+      ref={focusRef}
+      type={mode}
+      aria-label={label}
+      aria-invalid={invalid}
+      value={value}
+      min={earliest}
+      max={latest}
+      onChange={(event) => onChange(event.target.value)}
+      style={{
+        ...box,
+        fontFamily,
+        fontSize,
+        color,
+        paddingInline: paddingHorizontal,
+        borderStyle: 'solid',
+        boxSizing: 'border-box',
+        width: '100%',
+        colorScheme: 'dark',
+      }}
+    />
+  );
+}

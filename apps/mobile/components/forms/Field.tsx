@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { themedStyles } from '@/hooks/useTheme';
+import { weightLimits } from '@/lib/rules/forms/entryForm';
+import type { Problem } from '@/lib/rules/forms/fields';
+import { MAX_AGE_YEARS, MAX_LENGTH, REPEAT_EVERY } from '@/lib/rules/limits';
+import { formatNumber } from '@/lib/rules/units';
+import { useSettings } from '@/store/settings';
+
+export interface FieldProps {
+  name: string;
+  label: string;
+  hint?: string;
+}
+
+/** A text-valued field of the surrounding form, with its error in words. */
+export function useField(name: string) {
+  const { t, i18n } = useTranslation();
+  const { units } = useSettings();
+  const { field, fieldState } = useController<Record<string, string>>({ name });
+  const problem = fieldState.error?.message as Problem | undefined;
+  if (!problem) return { ...field, error: undefined };
+
+  const { min, max } = weightLimits(units);
+  const limits = {
+    ...MAX_LENGTH,
+    years: MAX_AGE_YEARS,
+    repeats: REPEAT_EVERY.max,
+    lightest: formatNumber(min, i18n.language, 2),
+    heaviest: formatNumber(max, i18n.language, 2),
+    units,
+  };
+  return { ...field, error: t(`forms.problem.${problem}`, limits) };
+}
+
+interface LabelledProps extends Omit<FieldProps, 'name'> {
+  error?: string;
+  children: ReactNode;
+}
+
+/** A label above a control, and its error or hint below. */
+export function Field({ label, hint, error, children }: LabelledProps) {
+  const styles = useFieldStyles();
+  return (
+    <View style={styles.field}>
+      {/* The control carries the same words for screen readers. */}
+      <AppText variant="label" color="quiet" aria-hidden>
+        {label}
+      </AppText>
+      {children}
+      {error ? (
+        <AppText role="alert" variant="label" color="danger">
+          {error}
+        </AppText>
+      ) : (
+        hint && (
+          <AppText variant="caption" color="quiet">
+            {hint}
+          </AppText>
+        )
+      )}
+    </View>
+  );
+}
+
+export const useFieldStyles = themedStyles(({ colors, radius, space, size }) => ({
+  field: { gap: 6, marginBottom: space.xs },
+  box: {
+    minHeight: size.touch + space.xs,
+    paddingHorizontal: space.md,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  invalid: { borderColor: colors.danger },
+}));

@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+
+import { PhotoProblemNotice } from '@/components/photo/PhotoProblemNotice';
+import type { ArtName } from '@/components/ui/Art';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Photo } from '@/components/ui/Photo';
+import { useLargeText } from '@/hooks/useLargeText';
+import { usePhotoField } from '@/hooks/usePhotoField';
+import { useStoredPhoto } from '@/hooks/useStoredPhoto';
+import { themedStyles, useTheme } from '@/hooks/useTheme';
+
+const SIDE = 108;
+
+export function PhotoField({ fallback }: { fallback: ArtName }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { name, choose, clear, preparing, problem } = usePhotoField();
+  const uri = useStoredPhoto(name);
+
+  return (
+    <>
+      <View style={[styles.field, useLargeText() && styles.stacked]}>
+        <View style={styles.frame}>
+          <Photo
+            uri={uri}
+            label={t('forms.photo')}
+            fallback={fallback}
+            fallbackSize={72}
+            style={styles.photo}
+          />
+          {preparing && <ActivityIndicator color={colors.accent} style={styles.busy} />}
+          {name && (
+            <View style={styles.remove}>
+              <IconButton icon="trash-outline" label={t('forms.removePhoto')} onPress={clear} />
+            </View>
+          )}
+        </View>
+        <View style={styles.buttons}>
+          {(['camera', 'library'] as const).map((source) => (
+            <Button
+              key={source}
+              variant="secondary"
+              label={t(source === 'camera' ? 'photo.take' : 'photo.choose')}
+              icon={source === 'camera' ? 'camera-outline' : 'images-outline'}
+              disabled={preparing}
+              onPress={() => void choose(source)}
+            />
+          ))}
+        </View>
+      </View>
+      <PhotoProblemNotice problem={problem} />
+    </>
+  );
+}
+
+const useStyles = themedStyles(({ colors, radius, space }) => ({
+  field: { flexDirection: 'row', gap: space.md, marginBottom: space.xs },
+  stacked: { flexDirection: 'column' },
+  frame: { width: SIDE, height: SIDE, alignSelf: 'center' },
+  photo: { flex: 1, borderRadius: radius.card },
+  busy: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  remove: { position: 'absolute', right: -space.xs, bottom: -space.xs },
+  buttons: { flexGrow: 1, flexShrink: 1, gap: space.md },
+}));

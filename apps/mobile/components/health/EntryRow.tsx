@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { Touchable } from '@/components/ui/Touchable';
+import { dotted, useCareText } from '@/hooks/useCareText';
+import { themedStyles } from '@/hooks/useTheme';
+import { petRoutes } from '@/lib/petRoutes';
+import type { HealthEntry } from '@/lib/rules/records';
+
+import { TYPE_ICONS } from './typeIcons';
+
+export const EntryRow = memo(function EntryRow({ entry }: { entry: HealthEntry }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const text = useCareText();
+  const typeName = t(`health.types.${entry.type}`);
+  const edit = () => router.push(petRoutes.entryEditor(entry.petId, { recordId: entry.id }));
+
+  return (
+    <Touchable onPress={edit}>
+      <Card flush>
+        <Row
+          icon={TYPE_ICONS[entry.type]}
+          title={dotted(entry.title, entry.weightKg !== null && text.weight(entry.weightKg))}
+          subtitle={dotted(text.date(entry.date), entry.title !== typeName && typeName)}
+          trailing={<Icon name="chevron-forward" size={18} />}
+        />
+        {entry.notes !== '' && (
+          <AppText color="quiet" numberOfLines={3} style={styles.notes}>
+            {entry.notes}
+          </AppText>
+        )}
+      </Card>
+    </Touchable>
+  );
+});
+
+const useStyles = themedStyles(({ space }) => ({
+  notes: { marginHorizontal: space.lg, marginTop: -space.xs, marginBottom: space.md },
+}));

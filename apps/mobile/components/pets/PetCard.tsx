@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Touchable } from '@/components/ui/Touchable';
+import { useCareText } from '@/hooks/useCareText';
+import { themedStyles } from '@/hooks/useTheme';
+import { petRoutes } from '@/lib/petRoutes';
+import type { Pet } from '@/lib/rules/records';
+
+import { PetPhoto } from './PetPhoto';
+
+export function PetCard({ pet, today }: { pet: Pet; today: string }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const text = useCareText();
+  return (
+    <Touchable onPress={() => router.push(petRoutes.profile(pet.id))} style={styles.fill}>
+      <Card flush style={styles.fill}>
+        <PetPhoto pet={pet} artSize={96} style={styles.photo} />
+        <View style={styles.texts}>
+          <AppText variant="row" numberOfLines={2}>
+            {pet.name}
+          </AppText>
+          <AppText variant="caption" color="accent">
+            {text.breed(pet)}
+          </AppText>
+          <AppText variant="caption" color="quiet">
+            {text.age(pet, today) ?? t('pets.age.unknown')}
+          </AppText>
+        </View>
+      </Card>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(({ space }) => ({
+  fill: { flexGrow: 1 },
+  photo: { width: '100%', aspectRatio: 1.1 },
+  texts: { padding: space.md, gap: 2 },
+}));

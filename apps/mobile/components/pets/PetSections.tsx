@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Divider } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { dotted, useCareText } from '@/hooks/useCareText';
+import { useNow } from '@/hooks/useNow';
+import { useMoments, useReminders } from '@/hooks/usePetRecords';
+import { petRoutes } from '@/lib/petRoutes';
+import type { HealthEntry } from '@/lib/rules/records';
+import { isOverdue } from '@/lib/rules/reminders';
+
+/** The ways into Health Log, Reminders and Growth, each with its latest news. */
+export function PetSections({ petId, lastEntry }: { petId: string; lastEntry?: HealthEntry }) {
+  const { t } = useTranslation();
+  const text = useCareText();
+  const now = useNow();
+  const next = useReminders(petId).find(({ enabled }) => enabled);
+  const moments = useMoments(petId).length;
+
+  return (
+    <Card flush>
+      <Row
+        icon="medkit-outline"
+        title={t('health.title')}
+        subtitle={
+          lastEntry ? dotted(lastEntry.title, text.date(lastEntry.date)) : t('health.empty.title')
+        }
+        onPress={() => router.push(petRoutes.healthLog(petId))}
+      />
+      <Divider />
+      <Row
+        icon="alarm-outline"
+        title={t('reminders.title')}
+        subtitle={next ? dotted(next.title, text.due(next, now)) : t('reminders.noneOn')}
+        subtitleColor={next && isOverdue(next, now) ? 'danger' : 'quiet'}
+        onPress={() => router.push(petRoutes.reminders(petId))}
+      />
+      <Divider />
+      <Row
+        icon="images-outline"
+        title={t('growth.title')}
+        subtitle={moments > 0 ? t('growth.count', { count: moments }) : t('growth.empty.title')}
+        onPress={() => router.push(petRoutes.growth(petId))}
+      />
+    </Card>
+  );
+}

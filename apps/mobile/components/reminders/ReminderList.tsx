@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { RecordList } from '@/components/pets/RecordList';
+import { useNotificationStatus } from '@/hooks/useNotificationStatus';
+import { useNow } from '@/hooks/useNow';
+import { useReminders } from '@/hooks/usePetRecords';
+import { petRoutes } from '@/lib/petRoutes';
+import type { Pet } from '@/lib/rules/records';
+
+import { AlertsBanner } from './AlertsBanner';
+import { ReminderRow } from './ReminderRow';
+
+export function ReminderList({ pet }: { pet: Pet }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const reminders = useReminders(pet.id);
+  const status = useNotificationStatus()?.status;
+  // The system's question comes with the first reminder, so there is nothing to explain before it.
+  const quiet = status === 'granted' || (status === 'askable' && reminders.length === 0);
+  const add = () => router.push(petRoutes.reminderEditor(pet.id));
+
+  return (
+    <RecordList
+      pet={pet}
+      title={t('reminders.title')}
+      records={reminders}
+      renderRecord={(reminder) => <ReminderRow reminder={reminder} now={now} />}
+      perScreen={9}
+      add={{ label: t('reminders.add'), onPress: add }}
+      empty={{
+        art: 'calendar',
+        title: t('reminders.empty.title'),
+        message: t('reminders.empty.message'),
+      }}
+      notice={quiet ? undefined : <AlertsBanner />}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { TYPE_ICONS } from '@/components/health/typeIcons';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { Toggle } from '@/components/ui/SwitchRow';
+import { useCareText } from '@/hooks/useCareText';
+import { themedStyles } from '@/hooks/useTheme';
+import { petRoutes } from '@/lib/petRoutes';
+import type { Reminder } from '@/lib/rules/records';
+import { isOverdue } from '@/lib/rules/reminders';
+import { showSaveFailure } from '@/lib/toast';
+import { setReminderEnabled } from '@/store/reminders';
+
+export function ReminderRow({ reminder, now }: { reminder: Reminder; now: number }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const text = useCareText();
+  const { id, petId, title, type, enabled, lastDoneAt } = reminder;
+  const off =
+    lastDoneAt === null
+      ? t('reminders.off')
+      : t('reminders.lastDone', { date: text.date(lastDoneAt) });
+  const lines = [enabled ? text.due(reminder, now) : off, text.repeat(reminder)];
+
+  return (
+    <Card flush style={styles.card}>
+      <Row
+        icon={TYPE_ICONS[type]}
+        title={title}
+        subtitle={lines.filter(Boolean).join('\n')}
+        subtitleColor={isOverdue(reminder, now) ? 'danger' : 'quiet'}
+        trailing={false}
+        onPress={() => router.push(petRoutes.reminderEditor(petId, { recordId: id }))}
+        style={styles.row}
+      />
+      <Toggle
+        label={title}
+        value={enabled}
+        onChange={(on) => void setReminderEnabled(id, on).catch(showSaveFailure)}
+      />
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ space }) => ({
+  card: { flexDirection: 'row', paddingRight: space.lg },
+  row: { flex: 1, paddingRight: space.sm },
+}));

@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { dotted, useCareText } from '@/hooks/useCareText';
+import type { useSheet } from '@/hooks/useSheet';
+import { petRoutes } from '@/lib/petRoutes';
+import type { Reminder } from '@/lib/rules/records';
+import type { PetReminder } from '@/lib/rules/reminders';
+import { showSaveFailure, showToast } from '@/lib/toast';
+import { completeReminder, snoozeReminder } from '@/store/reminders';
+
+interface ReminderSheetProps {
+  sheet: ReturnType<typeof useSheet<PetReminder>>;
+  now: number;
+}
+
+export function ReminderSheet({ sheet, now }: ReminderSheetProps) {
+  const { t } = useTranslation();
+  const text = useCareText();
+  if (!sheet.subject) return null;
+  const { reminder, pet } = sheet.subject;
+
+  const answer = (action: (seen: Reminder) => Promise<void>, confirmation: string) =>
+    sheet.close(() => action(reminder).then(() => showToast(confirmation), showSaveFailure));
+
+  return (
+    <Sheet {...sheet.props} title={reminder.title}>
+      <AppText color="quiet">
+        {dotted(pet.name, text.due(reminder, now), text.repeat(reminder))}
+      </AppText>
+      <Button
+        label={t('today.sheet.done')}
+        icon="checkmark"
+        onPress={() => answer(completeReminder, t('today.sheet.logged', { name: pet.name }))}
+      />
+      <Button
+        label={t('today.sheet.snooze')}
+        variant="secondary"
+        icon="alarm-outline"
+        onPress={() => answer(snoozeReminder, t('today.sheet.snoozed'))}
+      />
+      <Button
+        label={t('today.sheet.openPet')}
+        variant="plain"
+        onPress={() => sheet.close(() => router.push(petRoutes.profile(pet.id)))}
+      />
+    </Sheet>
+  );
+}

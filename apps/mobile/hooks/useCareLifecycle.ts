@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+
+import { useOnForeground } from '@/hooks/useOnForeground';
+import { i18n } from '@/lib/i18n';
+import { petRoutes } from '@/lib/petRoutes';
+import { showToast } from '@/lib/toast';
+import { find, useAppStore } from '@/store/appStore';
+import { resumeDraft } from '@/store/formDraft';
+import { onNotificationTap, rescheduleNotifications } from '@/store/notifications';
+
+function openPet(petId: string) {
+  if (find('pets', petId)) router.push(petRoutes.profile(petId));
+  else showToast(i18n.t('pets.missing.pet'), { tone: 'error' });
+}
+
+/** Mount it beside the root navigator, once the store has loaded: it navigates as it starts. */
+export function useCareLifecycle() {
+  useOnForeground(rescheduleNotifications);
+
+  useEffect(() => {
+    void rescheduleNotifications();
+    void resumeDraft().then((form) => form && router.push(form));
+    const { unreadable: count } = useAppStore.getState();
+    if (count > 0) showToast(i18n.t('settings.unreadable.title', { count }), { tone: 'error' });
+    return onNotificationTap(openPet);
+  }, []);
+}

@@ -1,0 +1,48 @@
+import { getBreed } from '@petbreed/catalog';
+import { useTranslation } from 'react-i18next';
+
+import { ageOn } from '@/lib/rules/age';
+import { dayNumber, formatDate, toIsoDate } from '@/lib/rules/dates';
+import type { Pet, Reminder } from '@/lib/rules/records';
+import { isOverdue } from '@/lib/rules/reminders';
+import { formatWeight } from '@/lib/rules/units';
+import { useSettings } from '@/store/settings';
+
+const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
+
+/** Puts pets and their records into words, in the user's language and units. */
+export function useCareText() {
+  const { t, i18n } = useTranslation();
+  const { units } = useSettings();
+  const date = (when: string | number) => formatDate(when, i18n.language);
+
+  return {
+    date,
+    weight: (kg: number) => formatWeight(kg, units, i18n.language),
+
+    breed: ({ breedId }: Pet) => getBreed(breedId ?? '')?.name ?? t('pets.mixed'),
+
+    age({ birthday }: Pet, today: string) {
+      if (!birthday) return undefined;
+      const { unit, count } = ageOn(birthday, today);
+      return count === 0 ? t('pets.age.newborn') : t(`pets.age.${unit}`, { count });
+    },
+
+    due(reminder: Reminder, now: number) {
+      const { dueAt } = reminder;
+      const nearDay = NEAR_DAYS[dayNumber(toIsoDate(dueAt)) - dayNumber(toIsoDate(now)) + 1];
+      const day = nearDay ? t(`reminders.day.${nearDay}`) : date(dueAt);
+      const when = `${day}, ${formatDate(dueAt, i18n.language, 'time')}`;
+      return isOverdue(reminder, now) ? t('reminders.overdue', { when }) : when;
+    },
+
+    repeat: ({ repeatUnit, repeatEvery }: Reminder) =>
+      repeatUnit === 'none'
+        ? undefined
+        : t(`reminders.every.${repeatUnit}`, { count: repeatEvery }),
+  };
+}
+
+/** Joins the parts of a subtitle, leaving out those that are unknown. */
+export const dotted = (...parts: (string | false | undefined)[]) =>
+  parts.filter(Boolean).join(' · ');

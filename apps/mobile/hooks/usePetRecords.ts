@@ -1,0 +1,37 @@
+import { useMemo } from 'react';
+
+import { latestWeighings, newestEntryFirst, newestMomentFirst } from '@/lib/rules/log';
+import { enabledThenSoonest } from '@/lib/rules/reminders';
+import { useAppStore } from '@/store/appStore';
+
+function useOwned<T extends { petId: string }>(
+  records: T[],
+  petId: string,
+  order: (a: T, b: T) => number,
+) {
+  return useMemo(
+    () => records.filter((record) => record.petId === petId).sort(order),
+    [records, petId, order],
+  );
+}
+
+const useAll = <C extends 'entries' | 'reminders' | 'moments'>(collection: C) =>
+  useAppStore((state) => state[collection]);
+
+export const useEntries = (petId: string) => useOwned(useAll('entries'), petId, newestEntryFirst);
+
+export const useReminders = (petId: string) =>
+  useOwned(useAll('reminders'), petId, enabledThenSoonest);
+
+export const useMoments = (petId: string) => useOwned(useAll('moments'), petId, newestMomentFirst);
+
+export function useLatestWeighings() {
+  const entries = useAll('entries');
+  return useMemo(() => latestWeighings(entries), [entries]);
+}
+
+/** In the order in which they were added. */
+export function usePets() {
+  const pets = useAppStore((state) => state.pets);
+  return useMemo(() => [...pets].sort((a, b) => a.createdAt - b.createdAt), [pets]);
+}

@@ -1,0 +1,62 @@
+import { useLocalSearchParams, usePathname } from 'expo-router';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import { Platform } from 'react-native';
+
+import { usePhotoPicker } from '@/hooks/usePhotoPicker';
+import { discardTemporary, type PhotoProblem, type PhotoSource } from '@/lib/photoPicker';
+import type { FormDraft } from '@/lib/rules/records';
+import { keepingDraft, takeResumedDraft } from '@/store/formDraft';
+import { borrowPhoto } from '@/store/photos';
+
+/** The `photoUri` field of a form. A chosen photo is deleted again unless the form is saved. */
+export function usePhotoField() {
+  const form = useFormContext<FormDraft['values']>();
+  const { field } = useController<{ photoUri: string | null }>({ name: 'photoUri' });
+  const pathname = usePathname();
+  const params = useLocalSearchParams<Record<string, string>>();
+  const releases = useRef<(() => void)[]>([]);
+  const [resumeProblem, setResumeProblem] = useState<PhotoProblem>();
+
+  async function accept(temporaryUri: string) {
+    try {
+      const { name, release } = await borrowPhoto(temporaryUri);
+      releases.current.push(release);
+      field.onChange(name);
+      if (form.formState.isSubmitted) void form.trigger();
+    } finally {
+      discardTemporary(temporaryUri);
+    }
+  }
+
+  const { pick, preparing, problem } = usePhotoPicker(accept);
+
+  const resume = useEffectEvent(async () => {
+    const draft = takeResumedDraft(pathname);
+    if (!draft) return undefined;
+    // An unsaved photo went with the last run, so the form keeps the one that it opened with.
+    form.reset({ ...draft.values, photoUri: field.value }, { keepDefaultValues: true });
+    if (draft.photo.uri) await accept(draft.photo.uri);
+    return draft.photo.problem;
+  });
+
+  useEffect(() => {
+    resume().then(setResumeProblem, () => setResumeProblem('notKept'));
+    const held = releases.current;
+    return () => held.forEach((release) => release());
+  }, []);
+
+  function choose(source: PhotoSource) {
+    setResumeProblem(undefined);
+    if (Platform.OS !== 'android') return pick(source);
+    return keepingDraft({ pathname, params, values: form.getValues() }, () => pick(source));
+  }
+
+  return {
+    name: field.value,
+    choose,
+    clear: () => field.onChange(null),
+    preparing,
+    problem: problem ?? resumeProblem,
+  };
+}

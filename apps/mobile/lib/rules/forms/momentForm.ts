@@ -1,0 +1,15 @@
+import { z } from 'zod';
+
+import { dateUpTo, optionalText, problem } from './fields';
+
+export const momentForm = (today: string) =>
+  z
+    .object({
+      photoUri: z.string().nullable(),
+      caption: optionalText('caption'),
+      date: dateUpTo(today),
+      milestone: z.boolean(),
+    })
+    .refine(({ photoUri, caption }) => photoUri || caption, problem('momentEmpty', 'caption'));
+
+export type MomentFields = z.infer<ReturnType<typeof momentForm>>;

@@ -1,0 +1,15 @@
+import type { EntryFields } from '@/lib/rules/forms/entryForm';
+import type { HealthEntry } from '@/lib/rules/records';
+
+import { find, inTurn, put, remove } from './appStore';
+import { requirePet } from './pets';
+
+export const saveEntry = (fields: EntryFields & Pick<HealthEntry, 'id' | 'petId'>) =>
+  inTurn(async () => {
+    requirePet(fields.petId);
+    const entry = { ...fields, createdAt: find('entries', fields.id)?.createdAt ?? Date.now() };
+    await put('entries', [entry]);
+    return entry;
+  });
+
+export const deleteEntry = (id: string) => inTurn(() => remove('entries', [id]));

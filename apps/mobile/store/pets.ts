@@ -1,0 +1,84 @@
+import type { PetFields } from '@/lib/rules/forms/petForm';
+import { MAX_PETS } from '@/lib/rules/limits';
+
+import { all, bestEffort, find, inTurn, put, remove, useAppStore } from './appStore';
+import { linkIdentification } from './identifications';
+import { reconcileNotifications } from './notifications';
+import {
+  deleteNotedPhotos,
+  droppingPhoto,
+  noteForDeletion,
+  photoUriOf,
+  withPhotoCopy,
+} from './photos';
+
+export const usePet = (id: string | undefined) =>
+  useAppStore((state) => state.pets.find((pet) => pet.id === id));
+
+export function requirePet(id: string) {
+  if (!find('pets', id)) throw new Error(`There is no pet with the id ${id}.`);
+}
+
+/** The result that a new pet was created from. */
+export interface PetOrigin {
+  identificationId?: string;
+  photoUri?: string;
+}
+
+export async function savePet(fields: PetFields & { id: string }, origin: PetOrigin = {}) {
+  await inTurn(async () => {
+    const saved = find('pets', fields.id);
+    if (!saved && all('pets').length >= MAX_PETS) throw new Error(`At most ${MAX_PETS} pets fit.`);
+
+    const now = Date.now();
+    const save = (photoUri: string | null) =>
+      droppingPhoto(saved?.photoUri === photoUri ? null : saved?.photoUri, () =>
+        put('pets', [{ ...fields, photoUri, createdAt: saved?.createdAt ?? now, updatedAt: now }]),
+      );
+
+    // Each record owns its file, so that deleting the History row leaves the pet's photo alone.
+    if (origin.photoUri && origin.photoUri === fields.photoUri) {
+      await withPhotoCopy(await photoUriOf(origin.photoUri), save);
+    } else {
+      await save(fields.photoUri);
+    }
+    await bestEffort(linkIdentification(origin.identificationId, fields.id));
+  });
+  await reconcileNotifications();
+}
+
+async function removeBelongings(petId: string) {
+  const owned = <C extends 'reminders' | 'entries' | 'moments' | 'identifications'>(name: C) =>
+    all(name).filter((record) => record.petId === petId);
+
+  await noteForDeletion(owned('moments').map(({ photoUri }) => photoUri));
+  for (const collection of ['reminders', 'entries', 'moments'] as const) {
+    await remove(
+      collection,
+      owned(collection).map(({ id }) => id),
+    );
+  }
+  await put(
+    'identifications',
+    owned('identifications').map((record) => ({ ...record, petId: null })),
+  );
+}
+
+/** Removing the pet's own record decides it: while that remains, nothing else is touched. */
+export async function finishPetDeletions() {
+  for (const { id } of all('petsToDelete')) {
+    if (!find('pets', id)) await removeBelongings(id);
+    await remove('petsToDelete', [id]);
+  }
+}
+
+export async function deletePet(id: string) {
+  await inTurn(async () => {
+    await put('petsToDelete', [{ id }]);
+    await noteForDeletion([find('pets', id)?.photoUri]);
+    await remove('pets', [id]);
+    await bestEffort(finishPetDeletions());
+    await bestEffort(deleteNotedPhotos());
+  });
+  await reconcileNotifications();
+}
