@@ -16,7 +16,8 @@ import {
 const STARTUP_MS = 600_000;
 
 const exportApp = `node node_modules/expo/bin/cli export --platform web --output-dir "${EXPORT_DIR}"`;
-const serveApp = `node "${join(ROOT, 'e2e/node_modules/sirv-cli/bin.js')}" "${EXPORT_DIR}" --single --quiet --host 127.0.0.1 --port ${WEB_PORT}`;
+// The fonts are exported under a `.pnpm` folder.
+const serveApp = `node "${join(ROOT, 'e2e/node_modules/sirv-cli/bin.js')}" "${EXPORT_DIR}" --single --dotfiles --quiet --host 127.0.0.1 --port ${WEB_PORT}`;
 
 const app = {
   command: skips('export') ? serveApp : `${exportApp} && ${serveApp}`,
