@@ -14,6 +14,17 @@ async function downloadModel() {
   await runNode('Downloading the model', [await buildServer(), '--download-model']);
 }
 
+/**
+ * @param {string} label
+ * @param {string[]} args
+ */
+async function runPlaywright(label, args) {
+  await downloadModel();
+  const folder = join(rootDir, 'e2e');
+  const playwright = join(folder, 'node_modules', '@playwright', 'test', 'cli.js');
+  await runNode(label, [playwright, 'test', ...args], folder);
+}
+
 /** One package at a time, since each test runner takes all the cores. @param {string} script */
 const inEachPackage = (script) => `--filter "@petbreed/*" --workspace-concurrency=1 run ${script}`;
 
@@ -43,11 +54,7 @@ export const commands = {
     await runPnpm('A test', inEachPackage('test'));
   },
 
-  async 'test:browser'(args) {
-    await downloadModel();
-    const playwright = join(rootDir, 'e2e', 'node_modules', '@playwright', 'test', 'cli.js');
-    await runNode('A browser test', [playwright, 'test', ...args], join(rootDir, 'e2e'));
-  },
+  'test:browser': (args) => runPlaywright('A browser test', args),
 
   format: () => runNode('Formatting', [binOf('prettier'), '--write', '--log-level=warn', '.']),
 
@@ -57,6 +64,7 @@ export const commands = {
     await buildServer();
     await tool('bench')(args);
   },
+  'bench:app': (args) => runPlaywright('The benchmark', ['--config=bench.config.ts', ...args]),
 
   prepare: buildServer,
 };
