@@ -11,9 +11,10 @@ export const usePendingPhoto = () => useAppStore((state) => state.pendingPhotos[
 /** Copies the photo in, replacing any that waited before, and returns its name. */
 export const keepPendingPhoto = (sourceUri: string) =>
   inTurn(() =>
-    withPhotoCopy(sourceUri, (photoUri) =>
-      droppingPhoto(pendingPhoto(), () => put('pendingPhotos', [{ id: ONLY, photoUri }])),
-    ),
+    withPhotoCopy(sourceUri, async (photoUri) => {
+      await droppingPhoto(pendingPhoto(), () => put('pendingPhotos', [{ id: ONLY, photoUri }]));
+      return photoUri;
+    }),
   );
 
 export const discardPendingPhoto = () =>

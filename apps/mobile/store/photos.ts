@@ -1,3 +1,4 @@
+import { newId } from '@/lib/ids';
 import { upsert } from '@/lib/rules/records';
 
 import { all, bestEffort, inTurn, put, remove, useAppStore } from './appStore';
@@ -40,16 +41,17 @@ export async function droppingPhoto(name: string | null | undefined, change: () 
   await bestEffort(deleteNotedPhotos());
 }
 
-/** Hands `save` a new copy of the photo, and deletes the copy if the save fails. */
-export async function withPhotoCopy(sourceUri: string, save: (name: string) => Promise<void>) {
-  const name = await services.photos.keep(sourceUri);
+/** Hands `save` a new copy of the photo. Noted first, the copy outlasts it only if it is in use. */
+export async function withPhotoCopy<T>(sourceUri: string, save: (name: string) => Promise<T>) {
+  const name = `${newId()}.jpg`;
+  await noteForDeletion([name]);
+  const release = holdPhoto(name);
   try {
-    await save(name);
-  } catch (error) {
-    await bestEffort(services.photos.remove(name));
-    throw error;
+    await services.photos.keep(sourceUri, name);
+    return await save(name);
+  } finally {
+    release();
   }
-  return name;
 }
 
 /**
@@ -69,9 +71,6 @@ export function holdPhoto(name: string) {
 
 /** Copies in a photo for a form. Unless a record names it by then, `release` deletes it. */
 export const borrowPhoto = (sourceUri: string) =>
-  inTurn(async () => {
-    const name = await withPhotoCopy(sourceUri, (copy) => noteForDeletion([copy]));
-    return { name, release: holdPhoto(name) };
-  });
+  inTurn(() => withPhotoCopy(sourceUri, async (name) => ({ name, release: holdPhoto(name) })));
 
 export const photoUriOf = (name: string) => services.photos.uriOf(name);

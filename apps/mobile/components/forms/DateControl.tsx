@@ -1,13 +1,14 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { useToday } from '@/hooks/useNow';
 import { useTheme } from '@/hooks/useTheme';
 import { formatDate, toClockTime, toInstant, toIsoDate } from '@/lib/rules/dates';
 
 import type { DateControlProps } from './controls';
+import { useFieldStyles } from './Field';
 import { ValueButton } from './ValueButton';
 
 /** Any date on which the clocks do not change, to carry a time of day. */
@@ -18,9 +19,10 @@ const limit = (date: string | undefined, time: string) =>
 
 /** A dialog on Android, and on iOS a wheel that unfolds below the field. */
 export function DateControl(props: DateControlProps) {
-  const { label, mode, value, onChange, earliest, latest, invalid } = props;
+  const { label, mode, value, onChange, earliest, latest, invalid, beside } = props;
   const { t, i18n } = useTranslation();
   const { colors } = useTheme();
+  const shared = useFieldStyles();
   const today = useToday();
   const [open, setOpen] = useState(false);
   const instant = mode === 'date' ? toInstant(value || today) : toInstant(PLAIN_DAY, value);
@@ -33,14 +35,17 @@ export function DateControl(props: DateControlProps) {
 
   return (
     <>
-      <ValueButton
-        label={label}
-        text={value ? formatDate(instant, i18n.language, mode) : t('forms.chooseDate')}
-        icon={mode === 'date' ? 'calendar-outline' : 'time-outline'}
-        empty={!value}
-        invalid={invalid}
-        onPress={toggle}
-      />
+      <View style={shared.line}>
+        <ValueButton
+          label={label}
+          text={value ? formatDate(instant, i18n.language, mode) : t('forms.chooseDate')}
+          icon={mode === 'date' ? 'calendar-outline' : 'time-outline'}
+          empty={!value}
+          invalid={invalid}
+          onPress={toggle}
+        />
+        {beside}
+      </View>
       {open && (
         <DateTimePicker
           testID="date-picker"

@@ -1,5 +1,4 @@
-import { Button } from '@/components/ui/Button';
-import { themedStyles } from '@/hooks/useTheme';
+import { IconButton } from '@/components/ui/IconButton';
 
 import type { DateControlProps } from './controls';
 import { DateControl } from './DateControl';
@@ -7,13 +6,15 @@ import { Field, useField, type FieldProps } from './Field';
 
 interface DateFieldProps
   extends FieldProps, Partial<Pick<DateControlProps, 'mode' | 'earliest' | 'latest'>> {
-  /** Makes the date optional, and names the button that empties it. */
+  /** For an optional date: names the button that empties it. */
   clearLabel?: string;
 }
 
 export function DateField({ name, label, hint, clearLabel, ...control }: DateFieldProps) {
-  const styles = useStyles();
   const { ref, value, onChange, error } = useField(name);
+  const clear = clearLabel !== undefined && value !== '' && (
+    <IconButton icon="close" label={clearLabel} onPress={() => onChange('')} />
+  );
   return (
     <Field label={label} hint={hint} error={error}>
       <DateControl
@@ -23,20 +24,9 @@ export function DateField({ name, label, hint, clearLabel, ...control }: DateFie
         onChange={onChange}
         invalid={error !== undefined}
         focusRef={ref}
+        beside={clear}
         {...control}
       />
-      {clearLabel && value !== '' && error === undefined && (
-        <Button
-          label={clearLabel}
-          variant="plain"
-          onPress={() => onChange('')}
-          style={styles.clear}
-        />
-      )}
     </Field>
   );
 }
-
-const useStyles = themedStyles(({ space }) => ({
-  clear: { alignSelf: 'flex-end', marginTop: -space.xs, marginBottom: -space.lg },
-}));

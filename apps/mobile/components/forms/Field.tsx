@@ -77,5 +77,6 @@ export const useFieldStyles = themedStyles(({ colors, radius, space, size }) => 
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   invalid: { borderColor: colors.danger },
 }));

@@ -39,6 +39,6 @@ export function ValueButton({ label, text, icon, onPress, empty, invalid }: Valu
 }
 
 const useStyles = themedStyles(({ space }) => ({
-  button: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  button: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   text: { flex: 1, paddingVertical: space.sm },
 }));

@@ -1,4 +1,4 @@
-import type { RefCallback } from 'react';
+import type { ReactNode, RefCallback } from 'react';
 
 // What the phone and web versions of each control have in common.
 
@@ -23,6 +23,7 @@ export interface DateControlProps {
   earliest?: string;
   latest?: string;
   invalid: boolean;
+  beside: ReactNode;
   /** Lets the form bring an invalid field into view, where the platform can. */
   focusRef: RefCallback<unknown>;
 }

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -8,7 +9,7 @@ import { dotted, useCareText } from '@/hooks/useCareText';
 import type { useSheet } from '@/hooks/useSheet';
 import { petRoutes } from '@/lib/petRoutes';
 import type { Reminder } from '@/lib/rules/records';
-import type { PetReminder } from '@/lib/rules/reminders';
+import { isOverdue, type PetReminder } from '@/lib/rules/reminders';
 import { showSaveFailure, showToast } from '@/lib/toast';
 import { completeReminder, snoozeReminder } from '@/store/reminders';
 
@@ -28,9 +29,12 @@ export function ReminderSheet({ sheet, now }: ReminderSheetProps) {
 
   return (
     <Sheet {...sheet.props} title={reminder.title}>
-      <AppText color="quiet">
-        {dotted(pet.name, text.due(reminder, now), text.repeat(reminder))}
-      </AppText>
+      <View>
+        <AppText variant="row">{dotted(pet.name, text.repeat(reminder))}</AppText>
+        <AppText color={isOverdue(reminder, now) ? 'danger' : 'quiet'}>
+          {text.due(reminder, now)}
+        </AppText>
+      </View>
       <Button
         label={t('today.sheet.done')}
         icon="checkmark"

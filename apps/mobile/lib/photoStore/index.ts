@@ -1,17 +1,13 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { newId } from '@/lib/ids';
-
 import type { PhotoStore } from './types';
 
 const folder = () => new Directory(Paths.document, 'photos');
 
 export const photoStore: PhotoStore = {
-  async keep(sourceUri) {
-    const name = `${newId()}.jpg`;
+  async keep(sourceUri, name) {
     folder().create({ idempotent: true });
     await new File(sourceUri).copy(new File(folder(), name));
-    return name;
   },
 
   uriOf: (name) => new File(folder(), name).uri,

@@ -1,7 +1,5 @@
 import { createStore, del, get, keys, set } from 'idb-keyval';
 
-import { newId } from '@/lib/ids';
-
 import type { PhotoStore } from './types';
 
 const database = createStore('petbreed', 'photos');
@@ -20,12 +18,10 @@ async function read(name: string) {
 }
 
 export const photoStore: PhotoStore = {
-  async keep(sourceUri) {
-    const name = `${newId()}.jpg`;
+  async keep(sourceUri, name) {
     const photo = await (await fetch(sourceUri)).blob();
     await set(name, photo, database);
     remember(name, photo);
-    return name;
   },
 
   uriOf: (name) => objectUrls.get(name) ?? read(name),
