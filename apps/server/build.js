@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { build } from 'esbuild';
+import { build, stop } from 'esbuild';
 
 const packageDir = fileURLToPath(new URL('.', import.meta.url));
 const outdir = join(packageDir, 'dist');
@@ -27,6 +27,8 @@ const require = bundleRequire(import.meta.url);`,
     },
     write: false,
   });
+  // esbuild's helper process would otherwise live as long as the server does.
+  await stop();
 
   await mkdir(outdir, { recursive: true });
   for (const { path, contents } of outputFiles) {

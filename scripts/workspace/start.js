@@ -76,7 +76,12 @@ export async function startAppAndServer(serverEntry, expoArgs) {
     expoFailed = supervise(expo);
   });
 
-  const advice = 'Its message is above. Once that is mended, run "npm start" again.';
-  const failed = (await serverFailed) ? 'The server' : (await expoFailed) && 'Expo';
-  if (failed) throw new Error(`${failed} stopped. ${advice}`);
+  if (await serverFailed) {
+    throw new Error(
+      'The server stopped, for the reason above. Mend that and run "npm start" again.',
+    );
+  }
+  if (await expoFailed) {
+    throw new Error('Expo stopped. If its port is taken, try "npm start -- --port 8082".');
+  }
 }

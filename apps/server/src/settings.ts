@@ -54,7 +54,9 @@ export const settingsSchema = z.object({
     .default(defaultModelDir)
     .describe(`Folder of the model (default ${defaultModelDir})`),
   CORES: wholeNumber(1, 256).optional().describe('Cores for the model (default all)'),
-  MAX_QUEUE: wholeNumber(1, 1000).optional().describe('Photos that may wait for the model'),
+  MAX_QUEUE: wholeNumber(1, 1000)
+    .optional()
+    .describe('Photos that may wait for the model (default 64)'),
   UPLOAD_TIMEOUT_SECONDS: wholeNumber(1, 600)
     .default(30)
     .describe('Time allowed for one upload (default 30)'),
