@@ -1,6 +1,6 @@
 import { useLocalSearchParams, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { useController, useFormContext, useFormState } from 'react-hook-form';
 import { Platform } from 'react-native';
 
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
@@ -13,6 +13,7 @@ import { borrowPhoto } from '@/store/photos';
 export function usePhotoField() {
   const form = useFormContext<FormDraft['values']>();
   const { field } = useController<{ photoUri: string | null }>({ name: 'photoUri' });
+  const { isSubmitted } = useFormState();
   const pathname = usePathname();
   const params = useLocalSearchParams<Record<string, string>>();
   const releases = useRef<(() => void)[]>([]);
@@ -23,7 +24,7 @@ export function usePhotoField() {
       const { name, release } = await borrowPhoto(temporaryUri);
       releases.current.push(release);
       field.onChange(name);
-      if (form.formState.isSubmitted) void form.trigger();
+      if (isSubmitted) void form.trigger();
     } finally {
       discardTemporary(temporaryUri);
     }
@@ -49,7 +50,9 @@ export function usePhotoField() {
   function choose(source: PhotoSource) {
     setResumeProblem(undefined);
     if (Platform.OS !== 'android') return pick(source);
-    return keepingDraft({ pathname, params, values: form.getValues() }, () => pick(source));
+    // The path already holds the pet's id.
+    const query = Object.fromEntries(Object.entries(params).filter(([name]) => name !== 'id'));
+    return keepingDraft({ pathname, params: query, values: form.getValues() }, () => pick(source));
   }
 
   return {

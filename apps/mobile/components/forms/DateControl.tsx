@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
@@ -11,9 +11,6 @@ import type { DateControlProps } from './controls';
 import { useFieldStyles } from './Field';
 import { ValueButton } from './ValueButton';
 
-/** Any date on which the clocks do not change, to carry a time of day. */
-const PLAIN_DAY = '2001-01-15';
-
 const limit = (date: string | undefined, time: string) =>
   date ? new Date(toInstant(date, time)) : undefined;
 
@@ -24,13 +21,25 @@ export function DateControl(props: DateControlProps) {
   const { colors } = useTheme();
   const shared = useFieldStyles();
   const today = useToday();
-  const [open, setOpen] = useState(false);
-  const instant = mode === 'date' ? toInstant(value || today) : toInstant(PLAIN_DAY, value);
+  const [opened, setOpened] = useState(false);
+  const unfolded = opened && value !== '';
+  const instant = mode === 'date' ? toInstant(value || today) : toInstant(today, value);
 
-  function toggle() {
+  const picker = {
+    mode,
+    value: new Date(instant),
+    minimumDate: limit(earliest, '00:00'),
+    maximumDate: limit(latest, '23:59'),
+    onValueChange: (_: unknown, chosen: Date) =>
+      onChange(mode === 'date' ? toIsoDate(chosen) : toClockTime(chosen)),
+  };
+
+  function open() {
+    // Android's component would reopen its dialog, losing the selection, on every render.
+    if (Platform.OS === 'android') return DateTimePickerAndroid.open(picker);
     // The wheel reports nothing until it is turned, so what it first shows must be the value.
-    if (Platform.OS === 'ios' && !open && !value) onChange(today);
-    setOpen(!open);
+    if (!value) onChange(today);
+    setOpened(!unfolded);
   }
 
   return (
@@ -42,26 +51,18 @@ export function DateControl(props: DateControlProps) {
           icon={mode === 'date' ? 'calendar-outline' : 'time-outline'}
           empty={!value}
           invalid={invalid}
-          onPress={toggle}
+          onPress={open}
         />
         {beside}
       </View>
-      {open && (
+      {unfolded && (
         <DateTimePicker
+          {...picker}
           testID="date-picker"
-          mode={mode}
-          value={new Date(instant)}
-          minimumDate={limit(earliest, '00:00')}
-          maximumDate={limit(latest, '23:59')}
-          display={Platform.OS === 'ios' ? 'spinner' : 'default'}
+          display="spinner"
           locale={i18n.language}
           themeVariant="dark"
           textColor={colors.text}
-          onDismiss={() => setOpen(false)}
-          onValueChange={(_, chosen) => {
-            if (Platform.OS === 'android') setOpen(false);
-            onChange(mode === 'date' ? toIsoDate(chosen) : toClockTime(chosen));
-          }}
         />
       )}
     </>

@@ -29,6 +29,8 @@ export function BreedField({ species }: { species: Species }) {
     <Field label={t('pets.editor.breed')} hint={filter.trim() ? found : undefined}>
       <SearchField label={t('pets.editor.filterBreeds')} value={filter} onChange={setFilter} />
       <PickerControl
+        // A native picker holds its selection by position, so a new list gets a new picker.
+        key={filter}
         label={t('pets.editor.breed')}
         options={options}
         value={value}

@@ -22,7 +22,7 @@ import { TipCard } from './TipCard';
 type Item = PetReminder | 'tipsHeading' | Pet;
 
 const keyOf = (item: Item) =>
-  typeof item === 'string' ? item : 'reminder' in item ? item.reminder.id : item.id;
+  typeof item === 'string' ? item : 'reminder' in item ? `due ${item.reminder.id}` : item.id;
 
 const ROWS_PER_SCREEN = 8;
 

@@ -1,0 +1,95 @@
+import { install, launch, press, returnToApp, systemNotifications as system, wait } from './phone';
+
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
+
+import { storeRecords } from '../../support/device';
+import { aPet, aReminder, at } from '../../support/records';
+
+const NOW = at('2027-03-10 12:00');
+const pets = [aPet({ id: 'tom', name: 'Tom', species: 'cat' }), aPet()];
+const reminders = [aReminder({ dueAt: at('2027-03-10 18:00') })];
+const notificationFor = (petId: string) => ({ identifier: 'x', content: { data: { petId } } });
+
+beforeEach(() => jest.useFakeTimers({ now: NOW }));
+
+async function turnWheel(label: string, timestamp: number) {
+  await press(label);
+  fireEvent(screen.getByTestId('date-picker'), 'change', { nativeEvent: { timestamp } });
+  await press(label);
+}
+
+test('acceptance check 8: a reminder due in 2 minutes notifies, and a tap opens the pet', async () => {
+  await install({ pets });
+  system.permission = { status: 'undetermined', granted: false, canAskAgain: true };
+  await launch('/pet/rex/reminder');
+  await turnWheel('Due date', NOW);
+  await turnWheel('Time', at('2027-03-10 12:02'));
+  await press('Save');
+  expect(screen).toHavePathname('/');
+
+  await wait(at('2027-03-10 12:02') - Date.now() - 1000);
+  system.deliverDue();
+  await wait(1000);
+  expect(system.showing.size).toBe(0);
+
+  system.deliverDue();
+  await wait(10);
+  const [shown] = system.showing.values();
+  expect(shown).toMatchObject({
+    content: { title: 'Rex', body: 'Vaccination' },
+    trigger: { type: 'date', channelId: 'reminders' },
+  });
+
+  act(() => system.tap(shown));
+  await wait(100);
+  expect(screen).toHavePathname('/pet/rex');
+  expect(screen.getByRole('heading', { name: 'Rex' })).toBeOnTheScreen();
+});
+
+test('a tap that starts the app opens the pet, with Today behind it, and only once', async () => {
+  await install({ pets });
+  system.tap(notificationFor('rex'));
+  await launch();
+  expect(screen).toHavePathname('/pet/rex');
+  expect(system.lastResponse).toBeNull();
+  await press('Back');
+  expect(screen).toHavePathname('/');
+});
+
+test('a tap for a deleted pet says so, and goes nowhere', async () => {
+  await install({ pets });
+  system.tap(notificationFor('gone'));
+  await launch();
+  expect(screen).toHavePathname('/');
+  expect(screen.getByText('This pet is no longer here')).toBeOnTheScreen();
+});
+
+test('Done dismisses a notification that is showing', async () => {
+  await install({ pets, reminders });
+  await launch();
+  jest.setSystemTime(reminders[0].dueAt);
+  system.deliverDue();
+  await returnToApp();
+  expect(system.showing.size).toBe(1);
+
+  await press(/Worming tablet/);
+  await press('Done');
+  expect(storeRecords().entries).toHaveLength(1);
+  expect(system.showing.size).toBe(0);
+});
+
+test('with permission denied, reminders show under a banner that clears once it is granted', async () => {
+  await install({ pets, reminders });
+  system.permission = { status: 'denied', granted: false, canAskAgain: false };
+  await launch();
+  expect(screen.getByText('Rex · Worming tablet')).toBeOnTheScreen();
+  expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
+  await press('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+
+  system.permission = { status: 'granted', granted: true, canAskAgain: true };
+  await returnToApp();
+  expect(screen.queryByText('Notifications are off')).toBeNull();
+  expect(system.scheduled.size).toBe(1);
+});

@@ -1,0 +1,132 @@
+import { expect, test } from '@playwright/test';
+
+import { button, openApp, storedPhotos, storedRecords } from '../../support/app';
+import { pickPhoto, plainJpeg } from '../../support/photos';
+import { aPet, aReminder, aWeighing } from '../../support/records';
+import { expectHeading, field, NOW, setClock, shown, tap, ZONE } from './steps';
+
+test.use({ timezoneId: ZONE });
+test.beforeEach(({ page }) => setClock(page));
+
+const pets = [aPet()];
+
+test('a health entry is added, edited and deleted, under the disclaimer', async ({ page }) => {
+  await openApp(page, '/pet/rex/health', { records: { pets } });
+  await expect(page.getByTestId('disclaimer').filter({ visible: true })).toBeInViewport();
+  await tap(page, 'Add entry');
+  await expect(field(page, 'Type').locator('option')).toHaveCount(8);
+  await field(page, 'Type').selectOption('Weight');
+  await field(page, 'Weight (kg)').fill('121');
+  await tap(page, 'Save');
+  await expect(page.getByRole('alert')).toHaveText('Enter a weight from 0.1 to 120 kg.');
+  await field(page, 'Weight (kg)').fill('4,5');
+  await tap(page, 'Save');
+
+  await tap(page, /^Weight · 4.5 kg/);
+  await field(page, 'Date').fill('2027-03-01');
+  await tap(page, 'Save');
+  await tap(page, /Mar 1, 2027/);
+  await tap(page, 'Delete entry');
+  await tap(page, 'Delete');
+  await expectHeading(page, 'No entries yet');
+});
+
+test('editing in lb states limits in lb, and leaves 0.455 kg as it was', async ({ page }) => {
+  const records = { pets, entries: [aWeighing('2027-03-01', 0.455)] };
+  await openApp(page, '/pet/rex/health', { records, settings: { units: 'lb' } });
+  await tap(page, /^Weight · 1 lb/);
+  await field(page, 'Weight (lb)').fill('300');
+  await tap(page, 'Save');
+  await expect(page.getByRole('alert')).toHaveText('Enter a weight from 0.23 to 264.55 lb.');
+  await field(page, 'Weight (lb)').fill('1');
+  await field(page, 'Notes (optional)').fill('Edited');
+  await tap(page, 'Save');
+  await expectHeading(page, 'Health log');
+  expect(await storedRecords(page, 'entries')).toMatchObject([
+    { weightKg: 0.455, notes: 'Edited' },
+  ]);
+});
+
+test('Schedule next asks for the vet’s date, and later offers to move that reminder', async ({
+  page,
+}) => {
+  await openApp(page, '/pet/rex/health', { records: { pets } });
+  for (const [offer, date] of [
+    ['Schedule next', '2028-03-10'],
+    ['Move reminder', '2030-03-10'],
+  ]) {
+    await tap(page, 'Add entry');
+    await field(page, 'Title').fill('Rabies');
+    await tap(page, 'Save');
+    await tap(page, offer);
+    await expect(field(page, 'Due date')).toHaveValue('');
+    await field(page, 'Due date').fill(date);
+    await tap(page, 'Save');
+    await expectHeading(page, 'Health log');
+    const [reminder, ...others] = await storedRecords(page, 'reminders');
+    expect(reminder).toMatchObject({ type: 'vaccination', title: 'Rabies', enabled: true });
+    expect([new Date(reminder.dueAt).toISOString().slice(0, 10), others]).toEqual([date, []]);
+  }
+
+  await tap(page, 'Add entry');
+  await field(page, 'Type').selectOption('Deworming');
+  await tap(page, 'Save');
+  await tap(page, 'Not now');
+  await expectHeading(page, 'Health log');
+  expect(await storedRecords(page, 'entries')).toHaveLength(3);
+});
+
+test('a reminder is made to repeat, switched off and on, and deleted', async ({ page }) => {
+  const reminders = [aReminder({ dueAt: NOW + 3_600_000, anchorDay: 10 })];
+  await openApp(page, '/pet/rex/reminders', { records: { pets, reminders } });
+  await expect(shown(page, 'Alerts need the phone app')).toBeVisible();
+  await tap(page, /^Worming tablet/);
+  await field(page, 'Time').fill('18:30');
+  await field(page, 'Repeat').selectOption('In weeks');
+  await field(page, 'Every how many weeks?').fill('0');
+  await tap(page, 'Save');
+  await expect(page.getByRole('alert')).toHaveText('Enter a whole number from 1 to 365.');
+  await field(page, 'Every how many weeks?').fill('2');
+  await tap(page, 'Save');
+  await expect(button(page, /Today, 6:30\sPM\sEvery 2 weeks/)).toBeVisible();
+
+  const toggle = page.getByRole('switch', { name: 'Worming tablet' });
+  await toggle.click();
+  await expect(toggle).not.toBeChecked();
+  expect(await storedRecords(page, 'reminders')).toMatchObject([{ enabled: false }]);
+  await toggle.click();
+  await expect(toggle).toBeChecked();
+
+  await tap(page, /^Worming tablet/);
+  await tap(page, 'Delete reminder');
+  await tap(page, 'Delete');
+  await expectHeading(page, 'No reminders yet');
+});
+
+test('a moment is added, saved to the gallery, edited and deleted with its photo', async ({
+  page,
+}) => {
+  await openApp(page, '/pet/rex/growth', { records: { pets } });
+  await expect(shown(page, /Save the important ones to your gallery/)).toBeVisible();
+  await tap(page, 'Add moment');
+  await tap(page, 'Save');
+  await expect(page.getByRole('alert')).toHaveText('Add a photo or a caption.');
+  await pickPhoto(page, await plainJpeg());
+  await expect(page.getByRole('alert')).toBeHidden();
+  await page.getByRole('switch', { name: /Milestone/ }).click();
+  await tap(page, 'Save');
+
+  const download = page.waitForEvent('download');
+  await tap(page, 'Save to gallery');
+  expect((await download).suggestedFilename()).toMatch(/\.jpg$/);
+
+  await tap(page, /Mar 10, 2027\sMilestone/);
+  await field(page, 'Caption').fill('First swim');
+  await tap(page, 'Save');
+  await tap(page, /First swim/);
+  expect(await storedPhotos(page)).toHaveLength(1);
+  await tap(page, 'Delete moment');
+  await tap(page, 'Delete');
+  await expectHeading(page, 'No moments yet');
+  expect(await storedPhotos(page)).toEqual([]);
+});

@@ -1,0 +1,111 @@
+import { tips } from '@petbreed/catalog/tips';
+import { expect, test } from '@playwright/test';
+
+import { button, openApp, openTab, storedPhotos, storedRecords } from '../../support/app';
+import { plainJpeg } from '../../support/photos';
+import { anIdentification, aPet, aReminder } from '../../support/records';
+import { choose, expectHeading, field, NOW, setClock, shown, tap, ZONE } from './steps';
+
+test.use({ timezoneId: ZONE });
+test.beforeEach(({ page }) => setClock(page));
+
+const HOUR = 3_600_000;
+const pets = [aPet({ breedId: 'beagle', birthday: '2024-03-10' })];
+
+test('acceptance check 3: a Beagle has the same four dog tips all day', async ({ page }) => {
+  async function tipsAt(now: number) {
+    await setClock(page, now);
+    await page.reload();
+    await expect(page.getByTestId('tip')).toHaveCount(4);
+    const texts = await page.getByTestId('tip').allTextContents();
+    return texts.map((text) => tips.find((tip) => tip.text === text)!);
+  }
+  await openApp(page, '/', { records: { pets } });
+  await expect(page.getByTestId('disclaimer')).toBeInViewport();
+
+  const morning = await tipsAt(NOW - 11 * HOUR);
+  expect(await tipsAt(NOW + 11 * HOUR)).toEqual(morning);
+  expect(morning.map(({ category }) => category)).toEqual([
+    'feeding',
+    'grooming',
+    'exercise',
+    'coat',
+  ]);
+  for (const { species, ageBand } of morning) {
+    expect(`${species} ${ageBand}`).toMatch(/^(dog|any) (adult|any)$/);
+  }
+  expect((await tipsAt(NOW + 13 * HOUR)).filter((tip) => morning.includes(tip))).toEqual([]);
+});
+
+test('acceptance check 7: Done on a monthly reminder adds an entry and moves it a month', async ({
+  page,
+}) => {
+  const reminders = [aReminder({ dueAt: NOW + 6 * HOUR, anchorDay: 10, repeatUnit: 'month' })];
+  await openApp(page, '/', { records: { pets, reminders } });
+  await tap(page, /Worming tablet/);
+  await button(page, 'Done').dblclick();
+
+  await expect(shown(page, 'No reminders in the next 7 days.')).toBeVisible();
+  expect(await storedRecords(page, 'entries')).toMatchObject([
+    { petId: 'rex', type: 'deworming', title: 'Worming tablet', date: '2027-03-10' },
+  ]);
+  // The clocks go forward in between, and it is still due at six in the evening.
+  expect(await storedRecords(page, 'reminders')).toMatchObject([
+    { dueAt: Date.parse('2027-04-10T18:00-07:00'), enabled: true },
+  ]);
+});
+
+test('reminders are listed by due date with overdue ones marked, and can be snoozed', async ({
+  page,
+}) => {
+  const due = (title: string, hours: number) =>
+    aReminder({ id: title, title, dueAt: NOW + hours * HOUR });
+  const reminders = [due('Soon', 30), due('Far', 8 * 24), due('Late', -400 * 24)];
+  await openApp(page, '/', { records: { pets, reminders } });
+  const rows = page.getByTestId('due-reminder');
+  await expect(rows).toHaveText([/Late.*Overdue/, /Soon.*Tomorrow/]);
+
+  await rows.first().click();
+  await tap(page, 'Snooze 1 day');
+  await expect(rows).toHaveText([/Late.*Tomorrow, 12:0/, /Soon/]);
+  await rows.first().click();
+  await tap(page, 'Open pet');
+  await expectHeading(page, 'Rex');
+});
+
+test('choosing Spanish translates the interface and the tips, and lasts', async ({ page }) => {
+  await openApp(page, '/settings', { records: { pets } });
+  await choose(page, 'Language', 'Español');
+  await expectHeading(page, 'Ajustes');
+  await page.goto('/');
+  await expect(shown(page, 'Beagle · 3 años')).toBeVisible();
+  const texts = await page.getByTestId('tip').allTextContents();
+  expect(texts.map((text) => tips.some((tip) => tip.text === text))).toEqual(Array(4).fill(false));
+});
+
+test('Delete all data needs DELETE typed, and returns the app to its first launch', async ({
+  page,
+}) => {
+  const records = { pets, identifications: [anIdentification()] };
+  await openApp(page, '/', { records, photos: { 'result.jpg': await plainJpeg() } });
+  await openTab(page, 'Settings');
+  await tap(page, 'Delete all data');
+  await field(page, 'Type DELETE to confirm').fill('delete');
+  await expect(button(page, 'Delete everything')).toBeDisabled();
+  await field(page, 'Type DELETE to confirm').fill('DELETE');
+  await tap(page, 'Delete everything');
+
+  await expect(shown(page, 'All data was deleted')).toBeVisible();
+  expect(await page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+  expect(await storedPhotos(page)).toEqual([]);
+  await tap(page, 'Got it');
+  await expectHeading(page, 'Today');
+  await expect(button(page, 'Add your first pet')).toBeVisible();
+});
+
+test('a damaged record is reported at launch and in Settings', async ({ page }) => {
+  await openApp(page, '/', { records: { pets: [...pets, { id: 'damaged' }] } });
+  await expect(page.getByRole('status')).toContainText('1 saved item could not be read');
+  await openTab(page, 'Settings');
+  await expect(shown(page, /Damaged data is kept/)).toBeVisible();
+});
