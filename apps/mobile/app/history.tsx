@@ -3,10 +3,12 @@ import { FlatList, type ListRenderItem } from 'react-native';
 
 import { HistoryRow } from '@/components/history/HistoryRow';
 import { backToIdentify } from '@/lib/navigation';
+import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useContentStyle } from '@/hooks/useContentStyle';
 import { useHistory } from '@/hooks/useHistory';
+import { useTheme } from '@/hooks/useTheme';
 import type { Identification } from '@/lib/rules/records';
 
 const renderRecord: ListRenderItem<Identification> = ({ item }) => <HistoryRow record={item} />;
@@ -14,15 +16,21 @@ const renderRecord: ListRenderItem<Identification> = ({ item }) => <HistoryRow r
 export default function HistoryScreen() {
   const { t } = useTranslation();
   const records = useHistory();
-  const subtitle = records.length > 0 ? t('history.hint') : undefined;
+  const { space } = useTheme();
+  const hint = (
+    <AppText variant="caption" color="quiet" style={{ marginBottom: space.md }}>
+      {t('history.hint')}
+    </AppText>
+  );
 
   return (
-    <Screen back title={t('history.title')} subtitle={subtitle} layout="fixed">
+    <Screen back title={t('history.title')} layout="fixed">
       <FlatList
         data={records}
         renderItem={renderRecord}
         windowSize={5}
         contentContainerStyle={useContentStyle()}
+        ListHeaderComponent={records.length > 0 ? hint : null}
         ListEmptyComponent={
           <EmptyState
             art="photos"

@@ -15,7 +15,7 @@ export function useResult(id: string | undefined): Identification | undefined {
   const [lastStored, setLastStored] = useState(stored);
   if (stored && stored !== lastStored) setLastStored(stored);
 
-  const record = stored ?? lastStored ?? latest;
+  const record = [stored, lastStored, latest].find((known) => known?.id === id);
   const photo = record?.photoUri;
   useEffect(() => (photo ? holdPhoto(photo) : undefined), [photo]);
   useEffect(() => {

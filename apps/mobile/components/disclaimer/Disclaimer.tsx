@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { useLargeText } from '@/hooks/useLargeText';
+import { useNarrowScreen } from '@/hooks/useNarrowScreen';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 
 interface DisclaimerProps {
@@ -22,7 +22,7 @@ export function Disclaimer({ species, pinned }: DisclaimerProps) {
   const styles = useStyles();
   const { space } = useTheme();
   const { bottom } = useSafeAreaInsets();
-  const largeText = useLargeText();
+  const narrow = useNarrowScreen();
   return (
     <Touchable
       role="link"
@@ -33,14 +33,14 @@ export function Disclaimer({ species, pinned }: DisclaimerProps) {
         pinned ? [styles.pinned, { paddingBottom: Math.max(bottom, space.md) }] : styles.inline,
       ]}
     >
-      {!largeText && <Icon name="medkit-outline" />}
+      {!narrow && <Icon name="medkit-outline" />}
       <AppText variant="caption" style={styles.text}>
-        {t('disclaimer.text')}{' '}
+        {t('disclaimer.text')}
+        {narrow ? ' ' : '\n'}
         <AppText variant="captionBold" color="accent" style={styles.link}>
           {t('disclaimer.link')}
         </AppText>
       </AppText>
-      {!largeText && <Icon name="chevron-forward" size={18} />}
     </Touchable>
   );
 }

@@ -5,12 +5,13 @@ import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Thumbnail } from '@/components/photo/Thumbnail';
-import { headline, percentText } from '@/components/result/verdictText';
+import { headline, percentText, resemblanceText } from '@/components/result/verdictText';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { deleteWithUndo } from '@/hooks/useHistory';
+import { useLargeText } from '@/hooks/useLargeText';
 import { themedStyles } from '@/hooks/useTheme';
 import { formatDate } from '@/lib/rules/dates';
 import type { Identification } from '@/lib/rules/records';
@@ -19,16 +20,16 @@ import { verdictOf } from '@/lib/rules/verdict';
 export const HistoryRow = memo(function HistoryRow({ record }: { record: Identification }) {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
+  const largeText = useLargeText();
   const swipeable = useRef<SwipeableMethods>(null);
   // In a browser, the mouse drag that swipes a row also ends in a click.
   const dragged = useRef(false);
   const verdict = verdictOf(record);
   const best = record.candidates[0];
-  const details = [
-    best && percentText(t, best),
-    verdict.kind === 'unsure' && t('history.unsure'),
-    formatDate(record.createdAt, i18n.language),
-  ];
+  const certainty =
+    best && (verdict.kind === 'unsure' ? t('history.unsure') : resemblanceText(t, best));
+  const score = best && `${percentText(t, best)} · ${certainty}`;
+  const date = formatDate(record.createdAt, i18n.language);
 
   const open = () => {
     if (!dragged.current)
@@ -59,8 +60,9 @@ export const HistoryRow = memo(function HistoryRow({ record }: { record: Identif
         <Row
           role="link"
           title={best?.name ?? headline(t, verdict)}
-          subtitle={details.filter(Boolean).join(' · ')}
-          leading={<Thumbnail name={record.photoUri} size={56} />}
+          subtitle={score ? `${score}\n${date}` : date}
+          leading={<Thumbnail name={record.photoUri} size={largeText ? 40 : 56} />}
+          trailing={largeText ? false : undefined}
           accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
           onAccessibilityAction={({ nativeEvent }) =>
             nativeEvent.actionName === 'delete' && remove()

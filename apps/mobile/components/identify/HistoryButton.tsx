@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { useLargeText } from '@/hooks/useLargeText';
+import { useTheme } from '@/hooks/useTheme';
 
 export function HistoryButton() {
   const { t } = useTranslation();
@@ -12,5 +13,7 @@ export function HistoryButton() {
     icon: 'time-outline' as const,
     onPress: () => router.navigate('/history'),
   };
-  return useLargeText() ? <IconButton {...button} /> : <Button {...button} variant="plain" />;
+  const { space } = useTheme();
+  if (useLargeText()) return <IconButton {...button} />;
+  return <Button {...button} variant="plain" style={{ marginRight: -space.md }} />;
 }

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useLargeText } from '@/hooks/useLargeText';
+import { useNarrowScreen } from '@/hooks/useNarrowScreen';
 import { themedStyles } from '@/hooks/useTheme';
 import type { PhotoSource } from '@/lib/photoPicker';
 import type { FailureReason } from '@/lib/recognizer/types';
@@ -15,13 +16,11 @@ interface IdentifyActionsProps {
   onPick: (source: PhotoSource) => void;
 }
 
-const ICONS_FIT_FROM = 360;
-
 export function IdentifyActions({ hasPhoto, failure, onSend, onPick }: IdentifyActionsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const sideBySide = !useLargeText() && hasPhoto;
-  const icons = useWindowDimensions().width >= ICONS_FIT_FROM || !sideBySide;
+  const icons = !useNarrowScreen() || !sideBySide;
   return (
     <>
       {failure && (

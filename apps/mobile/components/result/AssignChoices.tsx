@@ -1,64 +1,71 @@
 import type { Breed } from '@petbreed/catalog';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Thumbnail } from '@/components/photo/Thumbnail';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Row';
+import { Row, type RowProps } from '@/components/ui/Row';
+import { useCareText } from '@/hooks/useCareText';
 import type { Pet } from '@/lib/rules/records';
 
 interface AssignChoicesProps {
   breeds: Breed[];
   breed: Breed;
   pets: Pet[];
-  breedNameOf: (pet: Pet) => string;
+  pet: Pet | undefined;
+
   onBreed: (breed: Breed) => void;
   onPet: (pet: Pet) => void;
 }
 
-export function AssignChoices({
-  breeds,
-  breed,
-  pets,
-  breedNameOf,
-  onBreed,
-  onPet,
-}: AssignChoicesProps) {
+export function AssignChoices(props: AssignChoicesProps) {
+  const { breeds, breed, pets, pet, onBreed, onPet } = props;
   const { t } = useTranslation();
+  const petText = useCareText();
   return (
     <>
-      <AppText variant="label" color="quiet">
-        {t('result.assign.whichBreed')}
-      </AppText>
-      <Card flush role="radiogroup" aria-label={t('result.assign.whichBreed')}>
+      <ChoiceGroup label={t('result.assign.whichBreed')}>
         {breeds.map((option) => (
-          <Row
+          <Choice
             key={option.id}
-            role="radio"
-            aria-checked={option === breed}
             title={option.name}
-            trailing={
-              <Icon name={option === breed ? 'radio-button-on' : 'radio-button-off'} size={22} />
-            }
+            chosen={option === breed}
             onPress={() => onBreed(option)}
           />
         ))}
-      </Card>
-      <AppText variant="label" color="quiet">
-        {t('result.assign.whichPet')}
-      </AppText>
-      <Card flush>
-        {pets.map((pet) => (
-          <Row
-            key={pet.id}
-            title={pet.name}
-            subtitle={breedNameOf(pet)}
-            leading={<Thumbnail name={pet.photoUri} fallback={pet.species} size={44} />}
-            onPress={() => onPet(pet)}
+      </ChoiceGroup>
+      <ChoiceGroup label={t('result.assign.whichPet')}>
+        {pets.map((option) => (
+          <Choice
+            key={option.id}
+            title={option.name}
+            subtitle={petText.breed(option)}
+            leading={<Thumbnail name={option.photoUri} fallback={option.species} size={40} />}
+            chosen={option.id === pet?.id}
+            onPress={() => onPet(option)}
           />
         ))}
+      </ChoiceGroup>
+    </>
+  );
+}
+
+function ChoiceGroup({ label, children }: { label: string; children: ReactNode }) {
+  return (
+    <>
+      <AppText variant="label" color="quiet">
+        {label}
+      </AppText>
+      <Card flush role="radiogroup" aria-label={label}>
+        {children}
       </Card>
     </>
   );
+}
+
+function Choice({ chosen, ...row }: RowProps & { chosen: boolean }) {
+  const mark = <Icon name={chosen ? 'radio-button-on' : 'radio-button-off'} size={22} />;
+  return <Row role="radio" aria-checked={chosen} trailing={mark} {...row} />;
 }

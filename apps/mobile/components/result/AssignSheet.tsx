@@ -1,4 +1,4 @@
-import { getBreed, type Breed, type Species } from '@petbreed/catalog';
+import type { Breed, Species } from '@petbreed/catalog';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { FactRow } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
+import { useCareText } from '@/hooks/useCareText';
 import type { Pet } from '@/lib/rules/records';
 import { showToast } from '@/lib/toast';
 import { assignToPet } from '@/store/identifications';
@@ -29,15 +30,16 @@ interface AssignSheetProps {
 export function AssignSheet(props: AssignSheetProps) {
   const { visible, identificationId, species, breeds, pets, onClose, onCreatePet } = props;
   const { t } = useTranslation();
+  const petText = useCareText();
   const [chosenBreed, setBreed] = useState<Breed>();
-  const [pet, setPet] = useState<Pet>();
+  const [chosenPet, setPet] = useState<Pet>();
+  // The pet as it was before the change, so that its old breed stays put while the sheet closes.
+  const [confirming, setConfirming] = useState<Pet>();
   const [failed, setFailed] = useState(false);
   const afterClosing = useRef<() => void>(undefined);
   const breed = chosenBreed ?? breeds[0];
+  const pet = chosenPet ?? (pets.length === 1 ? pets[0] : undefined);
   if (!breed) return null;
-
-  const breedNameOf = ({ breedId }: Pet) =>
-    getBreed(breedId ?? '')?.name ?? t('result.assign.noBreed');
 
   const closeThen = (next: () => void) => {
     afterClosing.current = next;
@@ -53,6 +55,7 @@ export function AssignSheet(props: AssignSheetProps) {
   const finish = () => {
     setBreed(undefined);
     setPet(undefined);
+    setConfirming(undefined);
     setFailed(false);
     afterClosing.current?.();
     afterClosing.current = undefined;
@@ -61,7 +64,11 @@ export function AssignSheet(props: AssignSheetProps) {
   return (
     <Sheet
       visible={visible}
-      title={pet ? t('result.assign.question', { pet: pet.name }) : t('result.assign.action')}
+      title={
+        confirming
+          ? t('result.assign.question', { pet: confirming.name })
+          : t('result.assign.action')
+      }
       onClose={onClose}
       onClosed={finish}
     >
@@ -71,25 +78,32 @@ export function AssignSheet(props: AssignSheetProps) {
           <Button label={t('result.createPet')} onPress={() => closeThen(onCreatePet)} />
         </>
       )}
-      {pets.length > 0 && !pet && (
-        <AssignChoices
-          breeds={breeds}
-          breed={breed}
-          pets={pets}
-          breedNameOf={breedNameOf}
-          onBreed={setBreed}
-          onPet={setPet}
-        />
+      {pets.length > 0 && !confirming && (
+        <>
+          <AssignChoices
+            breeds={breeds}
+            breed={breed}
+            pets={pets}
+            pet={pet}
+            onBreed={setBreed}
+            onPet={setPet}
+          />
+          <Button
+            label={t('result.assign.next')}
+            disabled={!pet}
+            onPress={() => setConfirming(pet)}
+          />
+        </>
       )}
-      {pet && (
+      {confirming && (
         <>
           <Card>
-            <FactRow label={t('result.assign.oldBreed')} value={breedNameOf(pet)} />
+            <FactRow label={t('result.assign.oldBreed')} value={petText.breed(confirming)} />
             <FactRow label={t('result.assign.newBreed')} value={breed.name} />
           </Card>
           <AppText color="quiet">{t('result.assign.effect')}</AppText>
           {failed && <Notice tone="danger" message={t('common.saveFailed')} />}
-          <Button label={t('result.assign.confirm')} onPress={() => confirm(pet)} />
+          <Button label={t('result.assign.confirm')} onPress={() => confirm(confirming)} />
           <Button label={t('common.cancel')} variant="plain" onPress={onClose} />
         </>
       )}

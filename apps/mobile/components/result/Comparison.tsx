@@ -33,6 +33,7 @@ export function Comparison({ pair }: { pair: Pair }) {
       <Aspect label={t('breed.facts.coat')} pair={pair} cell={factText(({ coat }) => coat)} />
       <Aspect
         label={t('breed.traits')}
+        named
         pair={pair}
         cell={({ traits }) => <ArticleText variant="caption">{traits}</ArticleText>}
       />
@@ -43,6 +44,8 @@ export function Comparison({ pair }: { pair: Pair }) {
 interface ColumnsProps {
   pair: Pair;
   cell: (breed: Breed) => ReactNode;
+  /** For long cells, whose column headings will have scrolled away. */
+  named?: boolean;
 }
 
 function Aspect({ label, ...columns }: ColumnsProps & { label: string }) {
@@ -61,7 +64,7 @@ function Aspect({ label, ...columns }: ColumnsProps & { label: string }) {
 }
 
 /** Large text leaves no room for two columns, so each cell is named and they stack. */
-function Columns({ pair, cell }: ColumnsProps) {
+function Columns({ pair, cell, named }: ColumnsProps) {
   const styles = useStyles();
   const largeText = useLargeText();
   return (
@@ -73,7 +76,7 @@ function Columns({ pair, cell }: ColumnsProps) {
           accessibilityHint={breed.name}
           style={!largeText && styles.column}
         >
-          {largeText && <BreedName name={breed.name} />}
+          {(named || largeText) && <BreedName name={breed.name} />}
           {cell(breed)}
         </View>
       ))}

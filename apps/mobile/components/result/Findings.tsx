@@ -33,7 +33,7 @@ export function Findings({ record }: { record: Identification }) {
         <Notice icon="book-outline" message={t('result.noArticle.long')} />
       )}
       {!closePair && runnersUp}
-      {record.species === 'cat' && <Notice icon="paw-outline" message={t('result.catNote')} />}
+
       {closePair && <Comparison pair={closePair} />}
       {kind !== 'match' && <PhotoTips />}
     </>

@@ -2,43 +2,60 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Tag } from '@/components/ui/Tag';
+import { Icon } from '@/components/ui/Icon';
 import { PhotoBackdrop, WholePhoto } from '@/components/ui/WholePhoto';
+import type { PhotoFrame } from '@/hooks/usePhotoFrame';
 import { themedStyles } from '@/hooks/useTheme';
-import type { Candidate } from '@/lib/rules/records';
 import type { Verdict } from '@/lib/rules/verdict';
 
-import { ResemblanceBar } from './ResemblanceBar';
-import { headline, percentText, resemblanceText } from './verdictText';
+import { BestMatch } from './BestMatch';
+import { headline } from './verdictText';
 
 interface ResultHeroProps {
   verdict: Verdict;
   photoUri: string | undefined;
-  photoHeight: number;
+  frame: PhotoFrame;
 }
 
-/** The whole photo and the verdict. The words sit on its blurred copy, never on the animal. */
-export function ResultHero({ verdict, photoUri, photoHeight }: ResultHeroProps) {
+/** The photo and the verdict. The words sit on its blurred copy, never on the animal. */
+export function ResultHero({ verdict, photoUri, frame }: ResultHeroProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View>
       <PhotoBackdrop uri={photoUri} />
-      <WholePhoto uri={photoUri} label={t('identify.yourPhoto')} style={{ height: photoHeight }} />
-      {verdict.kind !== 'none' && (
-        <View style={styles.species}>
-          <Tag tone="text" icon="paw" label={t(`common.species.${verdict.species}`)} />
-        </View>
-      )}
+      <WholePhoto
+        uri={photoUri}
+        label={t('identify.yourPhoto')}
+        fit={frame.fit}
+        style={{ height: frame.height }}
+      />
       <View role="status" testID="verdict" style={styles.verdict}>
+        {verdict.kind !== 'none' && (
+          <View style={styles.overline}>
+            <View style={styles.species}>
+              <Icon name="paw" size={14} color="text" />
+              <AppText variant="label">{t(`common.species.${verdict.species}`)}</AppText>
+            </View>
+            {verdict.kind === 'match' && (
+              <AppText variant="label" color="accent">
+                {t('result.looksMostLike')}
+              </AppText>
+            )}
+          </View>
+        )}
         {verdict.kind === 'match' ? (
-          <BestMatch candidate={verdict.best} />
+          <BestMatch candidate={verdict.best} species={verdict.species} />
         ) : (
           <>
             <AppText role="heading" variant="hero">
               {headline(t, verdict)}
             </AppText>
-            <AppText>{t(`result.${verdict.kind}.message`)}</AppText>
+            <AppText>
+              {verdict.kind === 'none'
+                ? t('result.none.message')
+                : t(`result.${verdict.kind}.message.${verdict.species}`)}
+            </AppText>
           </>
         )}
       </View>
@@ -46,42 +63,8 @@ export function ResultHero({ verdict, photoUri, photoHeight }: ResultHeroProps) 
   );
 }
 
-function BestMatch({ candidate }: { candidate: Candidate }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  return (
-    <>
-      <AppText variant="label" color="accent">
-        {t('result.looksMostLike')}
-      </AppText>
-      <View style={styles.nameLine}>
-        <AppText role="heading" variant="hero" style={styles.name}>
-          {candidate.name}
-        </AppText>
-        <AppText variant="hero" color="accent">
-          {percentText(t, candidate)}
-        </AppText>
-      </View>
-      <ResemblanceBar confidence={candidate.confidence} lead />
-      <View style={styles.words}>
-        <AppText variant="label">{resemblanceText(t, candidate)}</AppText>
-        <AppText variant="caption">{t('result.notAncestry')}</AppText>
-      </View>
-    </>
-  );
-}
-
 const useStyles = themedStyles(({ colors, space }) => ({
-  species: { position: 'absolute', top: space.lg, right: space.lg },
   verdict: { gap: space.xs, padding: space.lg, backgroundColor: colors.scrim },
-  nameLine: { flexDirection: 'row', alignItems: 'flex-end', gap: space.md, marginBottom: space.sm },
-  name: { flex: 1 },
-  words: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.md,
-    marginTop: space.xs,
-  },
+  overline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  species: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 }));

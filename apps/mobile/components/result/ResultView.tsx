@@ -1,15 +1,13 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, useWindowDimensions } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { Disclaimer } from '@/components/disclaimer/Disclaimer';
 import { Button } from '@/components/ui/Button';
 import { HeroScreen } from '@/components/ui/HeroScreen';
 import { Tag } from '@/components/ui/Tag';
-import { useLargeText } from '@/hooks/useLargeText';
-import { usePhotoShape } from '@/hooks/usePhotoShape';
+import { usePhotoFrame } from '@/hooks/usePhotoFrame';
 import { useStoredPhoto } from '@/hooks/useStoredPhoto';
-import { useTheme } from '@/hooks/useTheme';
 import { backToIdentify } from '@/lib/navigation';
 import { formatDate } from '@/lib/rules/dates';
 import type { Identification } from '@/lib/rules/records';
@@ -24,11 +22,12 @@ import { headline, spokenResult } from './verdictText';
 export function ResultView({ record, reopened }: { record: Identification; reopened: boolean }) {
   const { t, i18n } = useTranslation();
   const photoUri = useStoredPhoto(record.photoUri);
-  const photoHeight = usePhotoHeight(photoUri);
+  const frame = usePhotoFrame(photoUri);
   const verdict = verdictOf(record);
   const species = verdict.kind === 'none' ? undefined : verdict.species;
 
   const spoken = spokenResult(t, record);
+  // Browsers lack this call, and read the verdict as a live region.
   useEffect(
     () => AccessibilityInfo.announceForAccessibilityWithOptions?.(spoken, { queue: true }),
     [spoken],
@@ -37,8 +36,8 @@ export function ResultView({ record, reopened }: { record: Identification; reope
   return (
     <HeroScreen
       title={headline(t, verdict)}
-      hero={<ResultHero verdict={verdict} photoUri={photoUri} photoHeight={photoHeight} />}
-      pictureHeight={photoHeight}
+      hero={<ResultHero verdict={verdict} photoUri={photoUri} frame={frame} />}
+      pictureHeight={frame.height}
       footer={<Disclaimer pinned species={species} />}
     >
       {reopened && (
@@ -63,13 +62,4 @@ export function ResultView({ record, reopened }: { record: Identification; reope
       )}
     </HeroScreen>
   );
-}
-
-/** The photo fills the width if it can, while the verdict and the disclaimer stay in view. */
-function usePhotoHeight(uri: string | undefined) {
-  const window = useWindowDimensions();
-  const width = Math.min(window.width, useTheme().size.content);
-  const tallest = window.height * (useLargeText() ? 0.22 : 0.42);
-  const fullWidth = width / (usePhotoShape(uri) ?? 1);
-  return Math.round(Math.min(tallest, Math.max(fullWidth, width / 2)));
 }

@@ -4,14 +4,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { Art } from '@/components/ui/Art';
+import { Bullet } from '@/components/ui/Bullet';
 import { Button } from '@/components/ui/Button';
-import { Card, Divider } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Row';
+import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { useShortScreen } from '@/hooks/useShortScreen';
 import { themedStyles } from '@/hooks/useTheme';
 import { showSaveFailure } from '@/lib/toast';
 import { updateSettings } from '@/store/settings';
+
+const POINTS = [
+  { id: 'local', icon: 'phone-portrait-outline' },
+  { id: 'reference', icon: 'medkit-outline' },
+] as const;
 
 /** The first-launch card. */
 export function Welcome() {
@@ -40,18 +45,13 @@ export function Welcome() {
           </AppText>
         )}
       </View>
-      <Card flush>
-        <Row
-          icon="phone-portrait-outline"
-          title={t('launch.local.title')}
-          subtitle={t('launch.local.message')}
-        />
-        <Divider />
-        <Row
-          icon="medkit-outline"
-          title={t('launch.reference.title')}
-          subtitle={t('launch.reference.message')}
-        />
+      <Card>
+        {POINTS.map(({ id, icon }) => (
+          <Bullet key={id} icon={icon}>
+            <AppText variant="row">{t(`launch.${id}.title`)}</AppText>
+            <AppText color="quiet">{t(`launch.${id}.message`)}</AppText>
+          </Bullet>
+        ))}
       </Card>
     </Screen>
   );

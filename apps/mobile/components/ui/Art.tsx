@@ -14,7 +14,7 @@ export function Art({ name, size = 120 }: { name: ArtName; size?: number }) {
       <G
         fill="none"
         stroke={colors.accent}
-        strokeWidth={2.4}
+        strokeWidth={size < 60 ? 4 : 2.4}
         strokeLinecap="round"
         strokeLinejoin="round"
       >

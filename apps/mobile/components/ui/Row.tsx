@@ -60,10 +60,11 @@ export function Row(props: RowProps) {
 /** A label and its value, for a padded card. */
 export function FactRow({ label, value }: { label: string; value: string }) {
   const styles = useStyles();
+  const sideBySide = !useLargeText();
   return (
-    <View accessible style={styles.fact}>
+    <View accessible style={sideBySide && styles.fact}>
       <AppText color="quiet">{label}</AppText>
-      <AppText variant="row" style={styles.value}>
+      <AppText variant="row" style={sideBySide && styles.value}>
         {value}
       </AppText>
     </View>
@@ -79,11 +80,6 @@ const useStyles = themedStyles(({ space }) => ({
     paddingVertical: space.md,
   },
   texts: { flex: 1, gap: 2 },
-  fact: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.lg,
-  },
-  value: { flexShrink: 1 },
+  fact: { flexDirection: 'row', gap: space.lg },
+  value: { flex: 1, textAlign: 'right' },
 }));

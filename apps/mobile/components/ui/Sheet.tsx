@@ -53,6 +53,8 @@ export function Sheet({ visible, title, onClose, onClosed, children }: SheetProp
       <KeyboardAvoidingView behavior="padding" style={styles.sheet} onAccessibilityEscape={onClose}>
         <View style={styles.handle} />
         <ScrollView
+          // A new question starts from its top.
+          key={title}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
         >

@@ -3,10 +3,12 @@ import { Directory, File, Paths } from 'expo-file-system';
 /** Where expo-image-picker and expo-image-manipulator leave their copies. */
 const CACHE_FOLDERS = ['ImagePicker', 'ImageManipulator'];
 
+/** By name and not by prefix, since iOS spells the same folder with and without `/private`. */
+const IN_CACHE = /^file:.*\/(cache|Caches)\//;
+
 /** Deletes a copy made while picking. Anything outside the cache may be the user's original. */
 export function discardTemporary(uri: string) {
-  if (!CACHE_FOLDERS.some((folder) => uri.startsWith('file:') && uri.includes(`/${folder}/`)))
-    return;
+  if (!IN_CACHE.test(uri)) return;
   const file = new File(uri);
   if (file.exists) file.delete();
 }

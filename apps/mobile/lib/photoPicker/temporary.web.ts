@@ -1,4 +1,4 @@
 export const discardTemporary = (uri: string) => URL.revokeObjectURL(uri);
 
 /** A browser's temporary copies go with the page. */
-export function sweepTemporaries() {}
+export const sweepTemporaries = () => undefined;

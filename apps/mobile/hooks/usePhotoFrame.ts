@@ -1,0 +1,26 @@
+import { useWindowDimensions } from 'react-native';
+
+import { useLargeText } from '@/hooks/useLargeText';
+import { usePhotoShape } from '@/hooks/usePhotoShape';
+import { useTheme } from '@/hooks/useTheme';
+
+export interface PhotoFrame {
+  height: number;
+  fit: 'cover' | 'contain';
+}
+
+/** The most of the window's height that leaves the verdict and the disclaimer in view. */
+const TALLEST = { normal: 0.42, largeText: 0.22 };
+/** Trimming this much looks better than slivers at the sides, and cannot lose the animal. */
+const HARMLESS_TRIM = 0.15;
+
+/** How Result frames a photo: edge to edge if its shape allows, and otherwise whole. */
+export function usePhotoFrame(uri: string | undefined): PhotoFrame {
+  const window = useWindowDimensions();
+  const width = Math.min(window.width, useTheme().size.content);
+  const tallest = window.height * TALLEST[useLargeText() ? 'largeText' : 'normal'];
+  const shape = usePhotoShape(uri);
+  const natural = shape ? width / shape : Infinity;
+  const height = Math.round(Math.min(tallest, Math.max(natural, width / 2)));
+  return { height, fit: Math.abs(1 - height / natural) <= HARMLESS_TRIM ? 'cover' : 'contain' };
+}

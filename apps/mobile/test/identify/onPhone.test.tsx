@@ -1,0 +1,153 @@
+import '../support/mockNativePicker';
+
+import * as Linking from 'expo-linking';
+import { router } from 'expo-router';
+import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { AccessibilityInfo, AppState } from 'react-native';
+
+import { httpRecognizer } from '@/lib/recognizer/httpRecognizer';
+import { useIdentifyFlow } from '@/store/identifyFlow';
+
+import { localRecognizer } from '../doubles/localRecognizer';
+import { cachedFiles, picked, picker, setPermission } from '../doubles/nativePicker';
+import { createDevice, settled, storeRecords } from '../support/device';
+import { anIdentification, aSettings } from '../support/records';
+
+// What only a phone does: permissions, screen-reader calls, and Android's killing of the app.
+
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  openSettings: jest.fn(),
+}));
+
+const identify = jest.spyOn(httpRecognizer, 'identify');
+const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
+const pass = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
+const comeToForeground = () =>
+  act(async () =>
+    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active')),
+  );
+
+async function open(initialUrl: string, records = {}) {
+  const device = await createDevice({ settings: [aSettings()], ...records });
+  await device.launch();
+  identify.mockImplementation((uri, signal) =>
+    localRecognizer.identify(device.photos.files.get(uri.split('/').at(-1)!)!, signal),
+  );
+  renderRouter('./app', { initialUrl });
+  await pass(0);
+  return device;
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  useIdentifyFlow.setState(useIdentifyFlow.getInitialState(), true);
+});
+
+test('acceptance check 11: with the library denied, Choose photo shows "Open settings"', async () => {
+  setPermission(false);
+  await open('/identify');
+  await screen.findByText('Choose photo');
+  expect(picker.requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
+
+  await press('Choose photo');
+  expect(await screen.findByText('Photo access is off')).toBeOnTheScreen();
+  await press('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+
+  await comeToForeground();
+  expect(screen.getByText('Photo access is off')).toBeOnTheScreen();
+  setPermission(true);
+  await comeToForeground();
+  expect(screen.queryByText('Photo access is off')).toBeNull();
+});
+
+test('a double tap takes one photo, whose result is announced with the disclaimer', async () => {
+  const { photos } = await open('/identify');
+  const take = await screen.findByRole('button', { name: 'Take photo' });
+  fireEvent.press(take);
+  fireEvent.press(take);
+  await screen.findByText('Looks most like');
+  await act(settled);
+
+  expect(picker.launchCameraAsync).toHaveBeenCalledTimes(1);
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+    expect.stringMatching(/^Dog.*Beagle, 72%.*Basset Hound, 18%.*For reference only.*see a vet/),
+    { queue: true },
+  );
+  expect(storeRecords().identifications).toHaveLength(1);
+  expect(photos.files.size).toBe(1);
+  expect(cachedFiles()).toEqual([]);
+});
+
+test.each([
+  ['car', 'No cat or dog found', 0],
+  ['offline', 'Identification needs a connection', 1],
+])('the %s case says "%s" and saves no record', async (subject, message, pending) => {
+  picker.launchCameraAsync.mockImplementation(async () => picked({ subject }));
+  await open('/identify');
+  await press('Take photo');
+  await screen.findByText(message);
+  await act(settled);
+  expect(storeRecords().identifications).toEqual([]);
+  expect(storeRecords().pendingPhotos).toHaveLength(pending);
+});
+
+test('a reply that comes after Cancel does nothing', async () => {
+  await open('/identify');
+  let reply!: () => void;
+  identify.mockImplementation(
+    (uri, signal) =>
+      new Promise((resolve) => (reply = () => resolve(localRecognizer.identify(uri, signal)))),
+  );
+  await press('Take photo');
+  await screen.findByText('Analysing the photo…');
+  await press('Cancel');
+  reply();
+  await pass(1000);
+
+  expect(identify.mock.calls[0][1].aborted).toBe(true);
+  expect(screen).toHavePathname('/identify');
+  expect(screen.getByText('Identify this photo')).toBeOnTheScreen();
+  expect(storeRecords().identifications).toEqual([]);
+});
+
+test('a photo taken while Android killed the app waits on Identify, unsent', async () => {
+  picker.getPendingResultAsync.mockResolvedValueOnce(picked());
+  await open('/');
+  await screen.findByText('Identify this photo');
+  expect(screen).toHavePathname('/identify');
+  expect(identify).not.toHaveBeenCalled();
+  expect(cachedFiles()).toEqual([]);
+});
+
+test('a result that cannot be saved is still shown, says so, and keeps its photo', async () => {
+  const { storage } = await open('/identify');
+  identify.mockImplementation((uri, signal) => {
+    jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('Disk full'));
+    return localRecognizer.identify(uri, signal);
+  });
+  await press('Take photo');
+  await screen.findByText(/could not be saved/);
+  expect(screen.getByRole('switch')).not.toBeChecked();
+  expect(storeRecords().pendingPhotos).toHaveLength(1);
+
+  fireEvent.press(screen.getByRole('switch'));
+  await waitFor(() => expect(storeRecords().identifications).toHaveLength(1));
+});
+
+test('a screen reader can delete from History, and the photo goes when Undo lapses', async () => {
+  const { photos } = await open('/identify', { identifications: [anIdentification()] });
+  await screen.findByText('Take photo');
+  act(() => router.navigate('/history'));
+  fireEvent(await screen.findByRole('link', { name: /Beagle/ }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'delete' },
+  });
+  await screen.findByText('Undo');
+  expect(storeRecords().identifications).toEqual([]);
+  expect(photos.files.size).toBe(1);
+
+  await pass(9000);
+  await act(settled);
+  expect(photos.files.size).toBe(0);
+});
