@@ -1,0 +1,21 @@
+import { join } from 'node:path';
+import { openModel } from '../onnx/runtime';
+import { VIEW_SHAPE } from '../onnx/transformer';
+import { unit } from '../vectors';
+import { ENCODERS } from './files';
+
+/** Each encoder takes a view, and gives an embedding of length 1. */
+export async function openEncoders(modelDir: string, threads?: number) {
+  const small = await openModel(join(modelDir, ENCODERS.small.fileName), threads);
+  const large = await openModel(join(modelDir, ENCODERS.large.fileName), threads);
+  const inputsOf = (view: Uint8Array) => ({ pixels: { data: view, shape: VIEW_SHAPE } });
+  return {
+    async small(view: Uint8Array) {
+      const output = await small(inputsOf(view));
+      return { embedding: unit(output('embedding')), patches: output('patches') };
+    },
+    large: async (view: Uint8Array) => unit((await large(inputsOf(view)))('embedding')),
+  };
+}
+
+export type Encoders = Awaited<ReturnType<typeof openEncoders>>;
