@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
 import type { Identification } from '@/lib/rules/records';
 import { useAppStore } from '@/store/appStore';
 import { markOpened, setSaved, useIdentifyFlow } from '@/store/identifyFlow';
@@ -18,9 +19,11 @@ export function useResult(id: string | undefined): Identification | undefined {
   const record = [stored, lastStored, latest].find((known) => known?.id === id);
   const photo = record?.photoUri;
   useEffect(() => (photo ? holdPhoto(photo) : undefined), [photo]);
+  // Saving redraws Identify behind this screen, which can wait a frame.
+  const drawn = useAfterFirstFrame();
   useEffect(() => {
-    if (latest) markOpened(latest);
-  }, [latest]);
+    if (drawn && latest) markOpened(latest);
+  }, [drawn, latest]);
   return record;
 }
 

@@ -36,7 +36,7 @@ export function Disclaimer({ species, pinned }: DisclaimerProps) {
       {!narrow && <Icon name="medkit-outline" />}
       <AppText variant="caption" style={styles.text}>
         {t('disclaimer.text')}
-        {narrow ? ' ' : '\n'}
+        {'\n'}
         <AppText variant="captionBold" color="accent" style={styles.link}>
           {t('disclaimer.link')}
         </AppText>

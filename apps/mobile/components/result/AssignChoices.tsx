@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row, type RowProps } from '@/components/ui/Row';
 import { useCareText } from '@/hooks/useCareText';
+import { useLargeText } from '@/hooks/useLargeText';
 import type { Pet } from '@/lib/rules/records';
 
 interface AssignChoicesProps {
@@ -23,6 +24,7 @@ interface AssignChoicesProps {
 export function AssignChoices(props: AssignChoicesProps) {
   const { breeds, breed, pets, pet, onBreed, onPet } = props;
   const { t } = useTranslation();
+  const largeText = useLargeText();
   const petText = useCareText();
   return (
     <>
@@ -42,7 +44,9 @@ export function AssignChoices(props: AssignChoicesProps) {
             key={option.id}
             title={option.name}
             subtitle={petText.breed(option)}
-            leading={<Thumbnail name={option.photoUri} fallback={option.species} size={40} />}
+            leading={
+              !largeText && <Thumbnail name={option.photoUri} fallback={option.species} size={40} />
+            }
             chosen={option.id === pet?.id}
             onPress={() => onPet(option)}
           />

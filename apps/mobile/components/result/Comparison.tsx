@@ -16,7 +16,9 @@ type Pair = [Breed, Breed];
 export function Comparison({ pair }: { pair: Pair }) {
   const { t } = useTranslation();
   const factsOf = useBreedFacts();
-  const largeText = useLargeText();
+  const names = !useLargeText() && (
+    <Columns pair={pair} cell={({ name }) => <BreedName name={name} />} />
+  );
 
   const factText = (text: (facts: ReturnType<typeof factsOf>) => string) => (breed: Breed) => (
     <AppText>{text(factsOf(breed))}</AppText>
@@ -24,7 +26,7 @@ export function Comparison({ pair }: { pair: Pair }) {
 
   return (
     <Card icon="git-compare-outline" title={t('result.compare')} testID="comparison">
-      {!largeText && <Columns pair={pair} cell={({ name }) => <BreedName name={name} />} />}
+      {names}
       <Aspect
         label={t('breed.facts.size')}
         pair={pair}
@@ -33,7 +35,7 @@ export function Comparison({ pair }: { pair: Pair }) {
       <Aspect label={t('breed.facts.coat')} pair={pair} cell={factText(({ coat }) => coat)} />
       <Aspect
         label={t('breed.traits')}
-        named
+        names={names}
         pair={pair}
         cell={({ traits }) => <ArticleText variant="caption">{traits}</ArticleText>}
       />
@@ -44,11 +46,15 @@ export function Comparison({ pair }: { pair: Pair }) {
 interface ColumnsProps {
   pair: Pair;
   cell: (breed: Breed) => ReactNode;
-  /** For long cells, whose column headings will have scrolled away. */
-  named?: boolean;
 }
 
-function Aspect({ label, ...columns }: ColumnsProps & { label: string }) {
+interface AspectProps extends ColumnsProps {
+  label: string;
+  /** Repeats the column headings over long cells, since the first ones scroll away. */
+  names?: ReactNode;
+}
+
+function Aspect({ label, names, ...columns }: AspectProps) {
   const styles = useStyles();
   return (
     <>
@@ -57,6 +63,7 @@ function Aspect({ label, ...columns }: ColumnsProps & { label: string }) {
         <AppText variant="captionBold" color="quiet">
           {label}
         </AppText>
+        {names}
         <Columns {...columns} />
       </View>
     </>
@@ -64,7 +71,7 @@ function Aspect({ label, ...columns }: ColumnsProps & { label: string }) {
 }
 
 /** Large text leaves no room for two columns, so each cell is named and they stack. */
-function Columns({ pair, cell, named }: ColumnsProps) {
+function Columns({ pair, cell }: ColumnsProps) {
   const styles = useStyles();
   const largeText = useLargeText();
   return (
@@ -76,7 +83,7 @@ function Columns({ pair, cell, named }: ColumnsProps) {
           accessibilityHint={breed.name}
           style={!largeText && styles.column}
         >
-          {(named || largeText) && <BreedName name={breed.name} />}
+          {largeText && <BreedName name={breed.name} />}
           {cell(breed)}
         </View>
       ))}

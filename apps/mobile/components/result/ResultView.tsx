@@ -6,6 +6,7 @@ import { Disclaimer } from '@/components/disclaimer/Disclaimer';
 import { Button } from '@/components/ui/Button';
 import { HeroScreen } from '@/components/ui/HeroScreen';
 import { Tag } from '@/components/ui/Tag';
+import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
 import { usePhotoFrame } from '@/hooks/usePhotoFrame';
 import { useStoredPhoto } from '@/hooks/useStoredPhoto';
 import { backToIdentify } from '@/lib/navigation';
@@ -23,6 +24,7 @@ export function ResultView({ record, reopened }: { record: Identification; reope
   const { t, i18n } = useTranslation();
   const photoUri = useStoredPhoto(record.photoUri);
   const frame = usePhotoFrame(photoUri);
+  const drawn = useAfterFirstFrame();
   const verdict = verdictOf(record);
   const species = verdict.kind === 'none' ? undefined : verdict.species;
 
@@ -50,9 +52,13 @@ export function ResultView({ record, reopened }: { record: Identification; reope
       {species ? (
         <>
           <Findings record={record} />
-          <ResultActions record={record} species={species} />
-          <Button label={t('result.another')} icon="scan" onPress={backToIdentify} />
-          <HowToRead />
+          {drawn && (
+            <>
+              <ResultActions record={record} species={species} />
+              <Button label={t('result.another')} icon="scan" onPress={backToIdentify} />
+              <HowToRead />
+            </>
+          )}
         </>
       ) : (
         <>

@@ -3,6 +3,7 @@ import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native'
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 import type { ColorName } from '@/constants/theme';
+import { useLargeText } from '@/hooks/useLargeText';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -33,6 +34,7 @@ export function Button(props: ButtonProps) {
   const { label, onPress, variant = 'primary', icon, disabled, busy, style } = props;
   const styles = useStyles();
   const { colors } = useTheme();
+  const largeText = useLargeText();
   const scale = useSharedValue(1);
   const spring = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const ink = INK[variant];
@@ -53,7 +55,7 @@ export function Button(props: ButtonProps) {
         style={[styles.pill, styles[variant]]}
       >
         {busy && <ActivityIndicator color={colors[ink]} aria-hidden />}
-        {icon && !busy && <Icon name={icon} color={ink} />}
+        {icon && !busy && !largeText && <Icon name={icon} color={ink} />}
         <AppText
           variant={variant === 'primary' ? 'button' : 'row'}
           color={ink}

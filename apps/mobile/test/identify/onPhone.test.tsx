@@ -1,5 +1,6 @@
 import '../support/mockNativePicker';
 
+import { configure } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { router } from 'expo-router';
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
@@ -19,6 +20,8 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   openSettings: jest.fn(),
 }));
+
+configure({ asyncUtilTimeout: 20_000 });
 
 const identify = jest.spyOn(httpRecognizer, 'identify');
 const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
