@@ -1,6 +1,6 @@
 // Hermes has none of these.
 for (const name of ['PluralRules', 'Locale', 'ListFormat', 'RelativeTimeFormat', 'Segmenter']) {
-  delete Intl[name];
+  Reflect.deleteProperty(Intl, name);
 }
 const { i18n, resolveLanguage } = require('@/lib/i18n');
 
