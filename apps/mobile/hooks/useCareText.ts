@@ -33,7 +33,8 @@ export function useCareText() {
       const nearDay = NEAR_DAYS[dayNumber(toIsoDate(dueAt)) - dayNumber(toIsoDate(now)) + 1];
       const day = nearDay ? t(`reminders.day.${nearDay}`) : date(dueAt);
       const when = `${day}, ${formatDate(dueAt, i18n.language, 'time')}`;
-      return isOverdue(reminder, now) ? t('reminders.overdue', { when }) : when;
+      if (!isOverdue(reminder, now)) return when;
+      return t('reminders.overdue', { when: nearDay ? when : day });
     },
 
     repeat: ({ repeatUnit, repeatEvery }: Reminder) =>

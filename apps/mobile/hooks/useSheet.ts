@@ -1,33 +1,32 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 /** A sheet's state. `subject` is what it was opened for, and stays while the sheet slides away. */
 export function useSheet<Subject = void>(onDismissed?: () => void) {
   const [state, setState] = useState<{ visible: boolean; subject?: Subject }>({ visible: false });
-  const next = useRef<(() => unknown) | null>(null);
+  const next = useRef<(() => unknown) | undefined>(undefined);
 
-  /** `then` runs once the sheet has gone. Only the first choice counts: a second tap does nothing. */
-  function close(then: () => unknown = () => undefined) {
-    if (next.current || !state.visible) return false;
-    next.current = then;
-    setState({ ...state, visible: false });
-    return true;
-  }
+  const onClosed = useCallback(() => {
+    const then = next.current;
+    next.current = undefined;
+    then?.();
+  }, []);
 
-  return {
-    subject: state.subject,
-    open(subject: Subject) {
-      next.current = null;
+  const open = useCallback(
+    (subject: Subject) => {
+      // Reopened before it had gone: the earlier choice still stands.
+      onClosed();
       setState({ visible: true, subject });
     },
-    close,
-    props: {
-      visible: state.visible,
-      onClose: () => void close(onDismissed),
-      onClosed() {
-        const then = next.current;
-        next.current = null;
-        then?.();
-      },
-    },
-  };
+    [onClosed],
+  );
+
+  /** `then` runs once the sheet has gone. Only the first choice counts: a second tap does nothing. */
+  function close(then?: () => unknown) {
+    if (next.current || !state.visible) return;
+    next.current = then;
+    setState({ ...state, visible: false });
+  }
+
+  const props = { visible: state.visible, onClose: () => close(onDismissed), onClosed };
+  return { subject: state.subject, open, close, props };
 }

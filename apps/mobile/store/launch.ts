@@ -1,3 +1,4 @@
+import { onOutsideChange } from '@/lib/repository/outsideChanges';
 import { NewerFormatError } from '@/lib/repository/types';
 
 import { bestEffort, inTurn, useAppStore } from './appStore';
@@ -6,19 +7,25 @@ import { finishPetDeletions } from './pets';
 import { deleteNotedPhotos } from './photos';
 import { services } from './services';
 
+async function readRecords(): Promise<boolean> {
+  try {
+    const { records, unreadable } = await services.repository.load();
+    useAppStore.setState({ ...records, unreadable, status: 'ready' });
+    return true;
+  } catch (error) {
+    useAppStore.setState({ status: error instanceof NewerFormatError ? 'newerFormat' : 'failed' });
+    return false;
+  }
+}
+
 /** Loads what is stored, then finishes whatever the last run left half done. Never rejects. */
 export const loadStore = () =>
   inTurn(async () => {
-    try {
-      const { records, unreadable } = await services.repository.load();
-      useAppStore.setState({ ...records, unreadable, status: 'ready' });
-    } catch (error) {
-      useAppStore.setState({
-        status: error instanceof NewerFormatError ? 'newerFormat' : 'failed',
-      });
-      return;
-    }
+    if (!(await readRecords())) return;
     await bestEffort(settlePendingPhoto());
     await bestEffort(finishPetDeletions());
     await bestEffort(deleteNotedPhotos());
   });
+
+// Otherwise a second browser tab would save its stale pages over what the first one added.
+onOutsideChange(() => void inTurn(readRecords));

@@ -2,7 +2,7 @@ import { ONLY, type Settings } from '@/lib/rules/records';
 
 import { inTurn, put, useAppStore, type AppState } from './appStore';
 
-export const DEFAULT_SETTINGS: Settings = {
+const DEFAULT_SETTINGS: Settings = {
   id: ONLY,
   onboarded: false,
   units: 'kg',

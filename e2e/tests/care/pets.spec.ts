@@ -157,3 +157,17 @@ test('at 20 pets, Add says so in place of the form', async ({ page }) => {
   await tap(page, 'Add pet');
   await expectHeading(page, 'You already have 20 pets');
 });
+
+test('two tabs do not overwrite each other’s pets', async ({ page, context }) => {
+  await openApp(page, '/pet/edit');
+  const other = await context.newPage();
+  await other.goto('/pet/edit');
+  await field(other, 'Name').fill('Tom');
+  await field(page, 'Name').fill('Rex');
+  await tap(page, 'Save');
+  await expectHeading(page, 'Rex');
+  await expect(other.getByText('Rex')).toBeAttached();
+  await tap(other, 'Save');
+  await expectHeading(other, 'Tom');
+  expect(await storedRecords(other, 'pets')).toMatchObject([{ name: 'Rex' }, { name: 'Tom' }]);
+});

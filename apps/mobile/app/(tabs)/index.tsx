@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { NoPets } from '@/components/pets/NoPets';
 import { TodayList } from '@/components/today/TodayList';
 import { Screen } from '@/components/ui/Screen';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useNow } from '@/hooks/useNow';
 import { usePets } from '@/hooks/usePetRecords';
 import { formatDate } from '@/lib/rules/dates';
@@ -11,10 +12,11 @@ export default function TodayScreen() {
   const { t, i18n } = useTranslation();
   const now = useNow();
   const pets = usePets();
+  const dateStyle = useLargeText() ? 'date' : 'weekday';
   return (
     <Screen
       title={t('common.tabs.today')}
-      subtitle={formatDate(now, i18n.language, 'weekday')}
+      subtitle={formatDate(now, i18n.language, dateStyle)}
       layout={pets.length > 0 ? 'fixed' : 'scroll'}
     >
       {pets.length > 0 ? (

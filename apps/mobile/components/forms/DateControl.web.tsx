@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { useTextStyle } from '@/hooks/useTextStyle';
+import { useTheme } from '@/hooks/useTheme';
 
 import type { DateControlProps } from './controls';
 import { useFieldStyles } from './Field';
@@ -8,6 +9,7 @@ import { useFieldStyles } from './Field';
 /** The browser's own date or time input, which brings its own picker. */
 export function DateControl(props: DateControlProps) {
   const { label, mode, value, onChange, earliest, latest, invalid, focusRef, beside } = props;
+  const { colors } = useTheme();
   const shared = useFieldStyles();
   const { fontFamily, fontSize, color } = useTextStyle('input', value ? 'text' : 'quiet');
   const { paddingHorizontal, ...box } = { ...shared.box, ...(invalid && shared.invalid) };
@@ -33,6 +35,7 @@ export function DateControl(props: DateControlProps) {
           flex: 1,
           minWidth: 0,
           colorScheme: 'dark',
+          outlineColor: invalid ? colors.danger : colors.accent,
         }}
       />
       {beside}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Disclaimer } from '@/components/disclaimer/Disclaimer';
 import { RecordList } from '@/components/pets/RecordList';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useEntries } from '@/hooks/usePetRecords';
 import { petRoutes } from '@/lib/petRoutes';
 import type { Pet } from '@/lib/rules/records';
@@ -11,6 +12,9 @@ import { EntryRow } from './EntryRow';
 
 export function HealthLog({ pet }: { pet: Pet }) {
   const { t } = useTranslation();
+  // In large text it would take half the screen, so it scrolls with the log.
+  const pinned = !useLargeText();
+  const disclaimer = <Disclaimer pinned={pinned} species={pet.species} />;
   return (
     <RecordList
       pet={pet}
@@ -24,7 +28,8 @@ export function HealthLog({ pet }: { pet: Pet }) {
         title: t('health.empty.title'),
         message: t('health.empty.message'),
       }}
-      footer={<Disclaimer pinned species={pet.species} />}
+      notice={pinned ? undefined : disclaimer}
+      footer={pinned && disclaimer}
     />
   );
 }

@@ -8,7 +8,6 @@ export function NoPets({ title, message }: { title: string; message: string }) {
   const { t } = useTranslation();
   const action = {
     label: t('pets.addFirst'),
-    icon: 'add' as const,
     onPress: () => router.push(petRoutes.editor()),
   };
   return <EmptyState art="pair" title={title} message={message} action={action} />;

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,7 +13,7 @@ import type { Pet } from '@/lib/rules/records';
 
 import { PetPhoto } from './PetPhoto';
 
-export function PetCard({ pet, today }: { pet: Pet; today: string }) {
+export const PetCard = memo(function PetCard({ pet, today }: { pet: Pet; today: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const text = useCareText();
@@ -34,7 +35,7 @@ export function PetCard({ pet, today }: { pet: Pet; today: string }) {
       </Card>
     </Touchable>
   );
-}
+});
 
 const useStyles = themedStyles(({ space }) => ({
   fill: { flexGrow: 1 },

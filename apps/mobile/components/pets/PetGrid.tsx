@@ -18,6 +18,7 @@ export function PetGrid({ pets }: { pets: Pet[] }) {
       data={pets}
       numColumns={columns}
       initialNumToRender={3}
+      windowSize={3}
       contentContainerStyle={useContentStyle()}
       renderItem={({ item, index }) => (
         <View style={[styles.cell, columns === 2 && (index % 2 ? styles.right : styles.left)]}>

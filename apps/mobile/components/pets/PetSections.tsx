@@ -32,7 +32,7 @@ export function PetSections({ petId, lastEntry }: { petId: string; lastEntry?: H
       <Row
         icon="alarm-outline"
         title={t('reminders.title')}
-        subtitle={next ? dotted(next.title, text.due(next, now)) : t('reminders.noneOn')}
+        subtitle={next ? `${next.title}\n${text.due(next, now)}` : t('reminders.noneOn')}
         subtitleColor={next && isOverdue(next, now) ? 'danger' : 'quiet'}
         onPress={() => router.push(petRoutes.reminders(petId))}
       />

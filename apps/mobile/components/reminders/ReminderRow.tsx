@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TYPE_ICONS } from '@/components/health/typeIcons';
@@ -13,7 +14,8 @@ import { isOverdue } from '@/lib/rules/reminders';
 import { showSaveFailure } from '@/lib/toast';
 import { setReminderEnabled } from '@/store/reminders';
 
-export function ReminderRow({ reminder, now }: { reminder: Reminder; now: number }) {
+export const ReminderRow = memo(function ReminderRow(props: { reminder: Reminder; now: number }) {
+  const { reminder, now } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const text = useCareText();
@@ -42,7 +44,7 @@ export function ReminderRow({ reminder, now }: { reminder: Reminder; now: number
       />
     </Card>
   );
-}
+});
 
 const useStyles = themedStyles(({ space }) => ({
   card: { flexDirection: 'row', paddingRight: space.lg },

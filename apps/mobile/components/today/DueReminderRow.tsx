@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { TYPE_ICONS } from '@/components/health/typeIcons';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
@@ -7,10 +9,11 @@ import { isOverdue, type PetReminder } from '@/lib/rules/reminders';
 
 interface DueReminderRowProps extends PetReminder {
   now: number;
-  onPress: () => void;
+  onOpen: (due: PetReminder) => void;
 }
 
-export function DueReminderRow({ reminder, pet, now, onPress }: DueReminderRowProps) {
+export const DueReminderRow = memo(function DueReminderRow(props: DueReminderRowProps) {
+  const { reminder, pet, now, onOpen } = props;
   const styles = useStyles();
   const text = useCareText();
   const overdue = isOverdue(reminder, now);
@@ -22,11 +25,11 @@ export function DueReminderRow({ reminder, pet, now, onPress }: DueReminderRowPr
         title={dotted(pet.name, reminder.title)}
         subtitle={text.due(reminder, now)}
         subtitleColor={overdue ? 'danger' : 'quiet'}
-        onPress={onPress}
+        onPress={() => onOpen({ reminder, pet })}
       />
     </Card>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors }) => ({
   overdue: { backgroundColor: colors.dangerWash, borderColor: colors.dangerEdge },

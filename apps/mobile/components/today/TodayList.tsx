@@ -7,6 +7,7 @@ import { AlertsBanner } from '@/components/reminders/AlertsBanner';
 import { AppText } from '@/components/ui/AppText';
 import { SectionTitle } from '@/components/ui/Header';
 import { useContentStyle } from '@/hooks/useContentStyle';
+import { useNotificationStatus } from '@/hooks/useNotificationStatus';
 import { useLatestWeighings } from '@/hooks/usePetRecords';
 import { useSheet } from '@/hooks/useSheet';
 import { themedStyles } from '@/hooks/useTheme';
@@ -34,6 +35,8 @@ export function TodayList({ pets, now }: { pets: Pet[]; now: number }) {
   const weighings = useLatestWeighings();
   const reminders = useAppStore((state) => state.reminders);
   const due = useMemo(() => dueSoon(reminders, pets, now), [reminders, pets, now]);
+  // A browser can never alert. Reminders and Settings say so, and Today need not every day.
+  const canMend = useNotificationStatus()?.action !== undefined;
   const items: Item[] = [...due, 'tipsHeading', ...pets];
 
   function renderItem({ item }: { item: Item }) {
@@ -46,7 +49,7 @@ export function TodayList({ pets, now }: { pets: Pet[]; now: number }) {
       );
     }
     if ('reminder' in item) {
-      return <DueReminderRow {...item} now={now} onPress={() => sheet.open(item)} />;
+      return <DueReminderRow {...item} now={now} onOpen={sheet.open} />;
     }
     return (
       <TipCard pet={item} weightKg={weighings.get(item.id)?.weightKg} today={toIsoDate(now)} />
@@ -56,7 +59,7 @@ export function TodayList({ pets, now }: { pets: Pet[]; now: number }) {
   const header = (
     <View style={styles.stack}>
       <SectionTitle title={t('today.due')} />
-      {reminders.some(({ enabled }) => enabled) && <AlertsBanner />}
+      {canMend && reminders.some(({ enabled }) => enabled) && <AlertsBanner />}
       {due.length === 0 && <AppText color="quiet">{t('today.nothingDue')}</AppText>}
     </View>
   );

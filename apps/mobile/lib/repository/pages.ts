@@ -4,7 +4,7 @@ import { COLLECTIONS, collectionSchemas, type Collection } from '@/lib/rules/rec
 
 import { NewerFormatError } from './types';
 
-export const FORMAT = 1;
+const FORMAT = 1;
 export const KEY_PREFIX = 'petbreed/';
 /** Keeps a save's cost flat as the log grows, and the largest page far below Android's 2 MB row. */
 export const PAGE_SIZE = 50;

@@ -1,6 +1,6 @@
 import type { Collection, RecordOf, Records } from '@/lib/rules/records';
 
-export interface Loaded {
+interface Loaded {
   records: Records;
   /** How many stored items could not be read. They are left exactly as they were found. */
   unreadable: number;

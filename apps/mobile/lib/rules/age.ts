@@ -11,7 +11,7 @@ function wholeMonths(birthday: string, today: string) {
   return addMonths(birthday, months) > today ? months - 1 : months;
 }
 
-export interface Age {
+interface Age {
   unit: 'week' | 'month' | 'year';
   count: number;
 }

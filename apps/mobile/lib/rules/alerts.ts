@@ -2,7 +2,7 @@ import type { Pet, Reminder } from './records';
 import { activeReminders } from './reminders';
 
 /** iOS keeps only 64 pending notifications. */
-export const MAX_SCHEDULED = 60;
+const MAX_SCHEDULED = 60;
 /** A time that has passed when the system reads it is dropped by Android and refused by iOS. */
 const MIN_LEAD_MS = 5000;
 

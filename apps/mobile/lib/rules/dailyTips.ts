@@ -8,7 +8,7 @@ import type { Pet } from './records';
 const PROFILE_FIELDS = ['species', 'sizeClass', 'ageBand', 'coat'] as const;
 
 /** "any" here means unknown, and admits only tips that are tagged "any". */
-export type CareProfile = Pick<Tip, (typeof PROFILE_FIELDS)[number]>;
+type CareProfile = Pick<Tip, (typeof PROFILE_FIELDS)[number]>;
 
 export function careProfile(pet: Pet, weightKg: number | undefined, today: string): CareProfile {
   const { species, birthday, breedId } = pet;

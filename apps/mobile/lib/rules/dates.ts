@@ -48,7 +48,6 @@ export function addMonths(isoDate: string, months: number, day = dateParts(isoDa
 
 const STYLES = {
   date: { day: 'numeric', month: 'short', year: 'numeric' },
-  dayAndMonth: { day: 'numeric', month: 'short' },
   weekday: { weekday: 'long', day: 'numeric', month: 'long' },
   time: { hour: 'numeric', minute: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

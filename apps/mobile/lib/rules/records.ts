@@ -34,7 +34,7 @@ const isoDate = z.iso.date();
 /** A file name in the photo store, never a path: the iOS document path changes on update. */
 export const photoName = z.string().regex(/^[\w-]+\.jpg$/);
 
-export const petSchema = z.object({
+const petSchema = z.object({
   id,
   name: z.string(),
   species: speciesSchema,
@@ -48,7 +48,7 @@ export const petSchema = z.object({
   updatedAt: timestamp,
 });
 
-export const healthEntrySchema = z.object({
+const healthEntrySchema = z.object({
   id,
   petId: id,
   type: z.enum(ENTRY_TYPES),
@@ -59,7 +59,7 @@ export const healthEntrySchema = z.object({
   createdAt: timestamp,
 });
 
-export const reminderSchema = z.object({
+const reminderSchema = z.object({
   id,
   petId: id,
   type: z.enum(REMINDER_TYPES),
@@ -74,7 +74,7 @@ export const reminderSchema = z.object({
   lastDoneAt: timestamp.nullable(),
 });
 
-export const growthMomentSchema = z.object({
+const growthMomentSchema = z.object({
   id,
   petId: id,
   date: isoDate,
@@ -83,7 +83,7 @@ export const growthMomentSchema = z.object({
   milestone: z.boolean(),
 });
 
-export const identificationSchema = z.object({
+const identificationSchema = z.object({
   id,
   photoUri: photoName,
   species: speciesSchema.or(z.literal('none')),
@@ -97,7 +97,7 @@ export const identificationSchema = z.object({
 /** The id of the record in a collection that holds at most one. */
 export const ONLY = 'only';
 
-export const settingsSchema = z.object({
+const settingsSchema = z.object({
   id: z.literal(ONLY),
   onboarded: z.boolean(),
   units: z.enum(UNITS),
@@ -139,7 +139,6 @@ export type Candidate = Identification['candidates'][number];
 export type Settings = RecordOf<'settings'>;
 export type FormDraft = RecordOf<'formDrafts'>;
 export type EntryType = HealthEntry['type'];
-export type ReminderType = Reminder['type'];
 export type Units = Settings['units'];
 
 export const COLLECTIONS = Object.keys(collectionSchemas) as Collection[];

@@ -5,7 +5,7 @@ import type { HealthEntry, Pet, Reminder } from './records';
 
 const TODAY_LOOKS_AHEAD_MS = 7 * DAY_MS;
 
-export const soonestFirst = (a: Reminder, b: Reminder) => a.dueAt - b.dueAt;
+const soonestFirst = (a: Reminder, b: Reminder) => a.dueAt - b.dueAt;
 
 export const enabledThenSoonest = (a: Reminder, b: Reminder) =>
   Number(b.enabled) - Number(a.enabled) || soonestFirst(a, b);

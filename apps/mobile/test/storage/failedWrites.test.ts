@@ -120,6 +120,7 @@ describe.each([
       }
       // A failure is reported unless the change was made, and trying again then completes it.
       if (!succeeded) await action();
+      // Only the link from a History row to a pet made from it may be dropped unreported.
       const essential = (all: object) => ({ ...all, 'identifications/result': undefined });
       const finished = await afterRelaunch(device);
       expect(succeeded ? essential(finished) : finished).toEqual(

@@ -24,8 +24,8 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
 });
 // jest-expo has no stand-in for the native classes that expo-media-library extends on import.
 jest.mock('../../node_modules/expo-media-library/src/ExpoMediaLibraryNext', () => ({
-  Asset: Object.assign(class {}, { create: jest.fn() }),
-  Album: class {},
-  Query: class {},
+  Asset: Object.assign(jest.fn(), { create: jest.fn() }),
+  Album: jest.fn(),
+  Query: jest.fn(),
   requestPermissionsAsync: jest.fn(),
 }));

@@ -48,5 +48,4 @@ export function entryForm({ today, units, language, savedKg }: Context) {
     }));
 }
 
-export type EntryValues = z.input<ReturnType<typeof entryForm>>;
 export type EntryFields = z.output<ReturnType<typeof entryForm>>;

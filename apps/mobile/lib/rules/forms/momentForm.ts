@@ -11,5 +11,3 @@ export const momentForm = (today: string) =>
       milestone: z.boolean(),
     })
     .refine(({ photoUri, caption }) => photoUri || caption, problem('momentEmpty', 'caption'));
-
-export type MomentFields = z.infer<ReturnType<typeof momentForm>>;

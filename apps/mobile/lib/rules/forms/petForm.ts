@@ -34,7 +34,7 @@ export const petForm = (today: string) =>
       birthday: values.birthday || null,
     }));
 
-export type PetValues = z.input<ReturnType<typeof petForm>>;
+type PetValues = z.input<ReturnType<typeof petForm>>;
 export type PetFields = z.output<ReturnType<typeof petForm>>;
 
 export const petValues = (pet: Partial<Pet> = {}): PetValues => ({

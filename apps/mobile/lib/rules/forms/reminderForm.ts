@@ -40,7 +40,7 @@ export const reminderForm = (saved?: Reminder) =>
       };
     });
 
-export type ReminderValues = z.input<ReturnType<typeof reminderForm>>;
+type ReminderValues = z.input<ReturnType<typeof reminderForm>>;
 export type ReminderFields = z.output<ReturnType<typeof reminderForm>>;
 
 /** A new reminder has no date: the app suggests no medical interval. */
