@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
-import sharp, { type Metadata } from 'sharp';
+import type { Metadata } from 'sharp';
 import { RecognitionError } from './errors';
+import { sharp } from './sharp';
 
 /** Upright sRGB bytes, row by row. */
 export interface Picture {
@@ -10,17 +11,14 @@ export interface Picture {
 }
 
 const MAX_PIXELS = 60_000_000;
+/** AVIF takes about 18 bytes a pixel to decode, so its limit is lower. */
+const MAX_AVIF_PIXELS = 25_000_000;
 /** Progressive JPEG, interlaced PNG and AVIF decode whole in memory, so large photos take turns. */
 const LARGE_PHOTO_PIXELS = 4_000_000;
 /** Enough for a closer look at an animal that fills a third of the frame. */
 const LONG_EDGE = 640;
 const READABLE_FORMATS = new Set(['jpeg', 'png', 'webp', 'heif']);
 const ACCEPTED = 'Send a JPEG, PNG, WebP or AVIF photo.';
-
-// The operation cache would keep photos in memory after their reply.
-sharp.cache(false);
-// Photos already run side by side, and one thread each fragments memory less.
-sharp.concurrency(1);
 
 const oneLargePhotoAtATime = pLimit(1);
 
@@ -41,10 +39,11 @@ export async function inspectPhoto(photo: Uint8Array): Promise<Metadata> {
     const format = header.format.toUpperCase();
     throw new RecognitionError('unsupported_format', `${format} is not supported. ${ACCEPTED}`);
   }
-  if (header.width * header.height > MAX_PIXELS) {
+  const maxPixels = header.format === 'heif' ? MAX_AVIF_PIXELS : MAX_PIXELS;
+  if (header.width * header.height > maxPixels) {
     throw new RecognitionError(
       'too_many_pixels',
-      `The photo is ${header.width} × ${header.height}, over ${MAX_PIXELS / 1e6} megapixels.`,
+      `The photo is ${header.width} × ${header.height}, over ${maxPixels / 1e6} megapixels.`,
     );
   }
   return header;

@@ -1,6 +1,7 @@
-import sharp, { type Region } from 'sharp';
+import type { Region } from 'sharp';
 import type { Picture } from './decode';
 import { VIEW_SIDE } from './onnx/transformer';
+import { sharp } from './sharp';
 
 /** What a model sees: the region, or the whole picture, squeezed into a square. Nothing is cut off. */
 export function viewOf({ pixels, width, height }: Picture, region?: Region): Promise<Uint8Array> {
