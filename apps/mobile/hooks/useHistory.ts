@@ -17,7 +17,10 @@ export function useHistory(): Identification[] {
 }
 
 /** Deletes a record, and keeps its photo for as long as Undo is on offer. False if it failed. */
-export async function deleteWithUndo(record: Identification): Promise<boolean> {
+export async function deleteWithUndo(
+  record: Identification,
+  stillOnHistory: () => boolean,
+): Promise<boolean> {
   const releasePhoto = holdPhoto(record.photoUri);
   try {
     await removeIdentification(record.id);
@@ -27,7 +30,7 @@ export async function deleteWithUndo(record: Identification): Promise<boolean> {
     return false;
   }
   showToast(i18n.t('history.deleted'), {
-    position: 'bottom',
+    position: stillOnHistory() ? 'bottom' : 'top',
     action: {
       label: i18n.t('common.undo'),
       onPress: () => void saveIdentification(record).catch(showSaveFailure),

@@ -32,7 +32,7 @@ export function useSaveToHistory(record: Identification) {
   const writing = useIdentifyFlow((flow) => flow.writing);
   return {
     saved: writing?.id === record.id ? writing.saved : inHistory,
-    failed: useIdentifyFlow((flow) => flow.failedId === record.id),
+
     setSaved: (saved: boolean) => void setSaved(record, saved),
   };
 }

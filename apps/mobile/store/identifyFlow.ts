@@ -6,6 +6,7 @@ import { httpRecognizer } from '@/lib/recognizer/httpRecognizer';
 import { RecognitionError } from '@/lib/recognizer/types';
 import { shortlist } from '@/lib/rules/candidates';
 import type { Identification } from '@/lib/rules/records';
+import { showSaveFailure } from '@/lib/toast';
 
 import { bestEffort } from './appStore';
 import { newIdentification, removeIdentification, saveIdentification } from './identifications';
@@ -19,8 +20,6 @@ interface IdentifyFlow {
   unopened: boolean;
   /** Where "Save to history" is heading while its write is under way. */
   writing?: { id: string; saved: boolean };
-  /** The record whose last save or removal failed. */
-  failedId?: string;
 }
 
 export const useIdentifyFlow = create<IdentifyFlow>()(() => ({ unopened: false }));
@@ -55,11 +54,11 @@ export function markOpened(record: Identification) {
 
 export async function setSaved(record: Identification, saved: boolean) {
   const writing = { id: record.id, saved };
-  useIdentifyFlow.setState({ writing, failedId: undefined });
+  useIdentifyFlow.setState({ writing });
   try {
     await (saved ? saveIdentification(record) : removeIdentification(record.id));
   } catch {
-    useIdentifyFlow.setState({ failedId: record.id });
+    showSaveFailure();
   }
   if (useIdentifyFlow.getState().writing === writing)
     useIdentifyFlow.setState({ writing: undefined });

@@ -1,7 +1,7 @@
 import type { Breed } from '@petbreed/catalog';
 import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, type ListRenderItem } from 'react-native';
+import { FlatList, View, type ListRenderItem } from 'react-native';
 
 import { openBreed } from '@/lib/navigation';
 import { Thumbnail } from '@/components/photo/Thumbnail';
@@ -46,11 +46,14 @@ export const BreedList = memo(function BreedList({ breeds }: { breeds: readonly 
       keyboardDismissMode="on-drag"
       contentContainerStyle={useContentStyle()}
       ListEmptyComponent={
-        <EmptyState
-          art="search"
-          title={t('breed.noMatch.title')}
-          message={t('breed.noMatch.message')}
-        />
+        // Kept at the top, clear of the keyboard.
+        <View>
+          <EmptyState
+            art="search"
+            title={t('breed.noMatch.title')}
+            message={t('breed.noMatch.message')}
+          />
+        </View>
       }
     />
   );

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,6 +20,7 @@ import { verdictOf } from '@/lib/rules/verdict';
 export const HistoryRow = memo(function HistoryRow({ record }: { record: Identification }) {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
+  const navigation = useNavigation();
   const largeText = useLargeText();
   const swipeable = useRef<SwipeableMethods>(null);
   // In a browser, the mouse drag that swipes a row also ends in a click.
@@ -36,7 +37,7 @@ export const HistoryRow = memo(function HistoryRow({ record }: { record: Identif
       router.navigate({ pathname: '/result', params: { id: record.id, from: 'history' } });
   };
   const remove = async () => {
-    if (!(await deleteWithUndo(record))) swipeable.current?.close();
+    if (!(await deleteWithUndo(record, () => navigation.isFocused()))) swipeable.current?.close();
   };
 
   return (

@@ -17,7 +17,7 @@ import { AssignSheet } from './AssignSheet';
 
 export function ResultActions({ record, species }: { record: Identification; species: Species }) {
   const { t } = useTranslation();
-  const { saved, failed, setSaved } = useSaveToHistory(record);
+  const { saved, setSaved } = useSaveToHistory(record);
   const pets = useAppStore((state) => state.pets);
   const [assigning, setAssigning] = useState(false);
   const [refused, setRefused] = useState(false);
@@ -42,7 +42,6 @@ export function ResultActions({ record, species }: { record: Identification; spe
 
   return (
     <>
-      {failed && <Notice tone="danger" message={t('common.saveFailed')} />}
       <Card flush>
         <SwitchRow icon="time-outline" title={t('result.save')} value={saved} onChange={setSaved} />
         <Divider />

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -15,10 +16,20 @@ const config: ToastConfig = {
   message: (params) => (params.isVisible ? <Message {...params} /> : null),
 };
 
+const INSTANT = { type: 'timing', duration: 0 } as const;
+
 export function ToastHost() {
   const { space } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
-  return <Toast config={config} topOffset={top + space.sm} bottomOffset={bottom + space.lg} />;
+  const animationConfig = useReducedMotion() ? INSTANT : undefined;
+  return (
+    <Toast
+      config={config}
+      animationConfig={animationConfig}
+      topOffset={top + space.sm}
+      bottomOffset={bottom + space.lg}
+    />
+  );
 }
 
 function Message({ text1, props: { tone, action }, hide }: ToastConfigParams<ToastOptions>) {

@@ -71,6 +71,7 @@ test('a double tap takes one photo, whose result is announced with the disclaime
   fireEvent.press(take);
   fireEvent.press(take);
   await screen.findByText('Looks most like');
+  await pass(100);
   await act(settled);
 
   expect(picker.launchCameraAsync).toHaveBeenCalledTimes(1);
@@ -91,6 +92,7 @@ test.each([
   await open('/identify');
   await press('Take photo');
   await screen.findByText(message);
+  await pass(100);
   await act(settled);
   expect(storeRecords().identifications).toEqual([]);
   expect(storeRecords().pendingPhotos).toHaveLength(pending);
