@@ -20,8 +20,8 @@ paths:
                   type: string
                   format: binary
                   description: >-
-                    A JPEG, PNG, WebP or AVIF file of at most 15 MB and 60 megapixels. It is read by
-                    content, whatever its name or declared type.
+                    A JPEG, PNG, WebP or AVIF file of at most 15 MB and 60 megapixels (AVIF: 25).
+                    It is read by content, whatever its name or declared type.
       responses:
         '200':
           description: The answer. With species "none" there are no candidates.

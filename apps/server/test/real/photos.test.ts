@@ -74,6 +74,11 @@ describe('bad input', () => {
     expectRefusal(await sendPhoto(server.url, await make()), status, code, cause);
   });
 
+  test('an AVIF over 25 megapixels is refused with its own limit', async () => {
+    const photo = await plain(5000, 5001).avif({ effort: 0 }).toBuffer();
+    expectRefusal(await sendPhoto(server.url, photo), 413, 'too_many_pixels', /25 megapixels/);
+  });
+
   test('a photo in another field is refused with the right name', async () => {
     const photo = await landscape().jpeg().toBuffer();
     const reply = await sendPhoto(server.url, photo, { field: 'image' });
