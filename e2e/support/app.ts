@@ -86,18 +86,3 @@ export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
 
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
-
-export const pet = (fields: object = {}) => ({
-  id: 'rex',
-  name: 'Rex',
-  species: 'dog',
-  breedId: null,
-  birthday: null,
-  sex: 'unknown',
-  neutered: 'unknown',
-  photoUri: null,
-  notes: '',
-  createdAt: 1,
-  updatedAt: 1,
-  ...fields,
-});

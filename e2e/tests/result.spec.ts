@@ -1,8 +1,9 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { expectAccessible } from '../support/access';
-import { button, openApp, pet, storedPhotos, storedRecords } from '../support/app';
+import { button, openApp, storedPhotos, storedRecords } from '../support/app';
 import { identifyAs, verdict } from '../support/identify';
+import { aPet } from '../support/records';
 import { REPLIES } from '../support/replies';
 
 const history = (page: Page) => storedRecords(page, 'identifications');
@@ -51,7 +52,7 @@ test('with no clear breed the species is kept, and saved', async ({ page }) => {
 });
 
 test('a name with no article has no link and cannot be assigned', async ({ page }) => {
-  await identifyAs(page, REPLIES.noArticle, { records: { pets: [pet()] } });
+  await identifyAs(page, REPLIES.noArticle, { records: { pets: [aPet()] } });
   await expect(verdict(page)).toContainText('Alpine Dachsbracke');
   await expect(link(page, /Alpine/)).toHaveCount(0);
   await button(page, 'Assign to pet').click();
@@ -81,9 +82,9 @@ test('Assign to pet shows the old and the new breed, and Cancel changes nothing'
   page,
 }) => {
   const pets = [
-    pet({ breedId: 'pug' }),
-    pet({ id: 'b', name: 'Bella' }),
-    pet({ id: 'c', name: 'Tom', species: 'cat' }),
+    aPet({ breedId: 'pug' }),
+    aPet({ id: 'b', name: 'Bella' }),
+    aPet({ id: 'c', name: 'Tom', species: 'cat' }),
   ];
   await identifyAs(page, REPLIES.match, { records: { pets } });
   const chooseBassetForRex = async () => {
@@ -124,7 +125,7 @@ test('Create pet from this brings the species, the breed and a copy of the photo
 });
 
 test('at 20 pets, Create pet from this says so and opens no form', async ({ page }) => {
-  const pets = Array.from({ length: 20 }, (_, index) => pet({ id: `pet-${index}` }));
+  const pets = Array.from({ length: 20 }, (_, index) => aPet({ id: `pet-${index}` }));
   await identifyAs(page, REPLIES.match, { records: { pets } });
   await button(page, 'Create pet from this').click();
   await expect(page.getByRole('alert')).toContainText('already have 20 pets');
