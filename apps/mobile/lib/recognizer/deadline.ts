@@ -1,6 +1,6 @@
 import { RecognitionError } from './types';
 
-export const TIMEOUT_MS = 30_000;
+const TIMEOUT_MS = 30_000;
 
 /**
  * Runs a request until it ends, `controller` aborts it, or the time is up. It rejects at that
