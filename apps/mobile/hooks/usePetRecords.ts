@@ -25,10 +25,15 @@ export const useReminders = (petId: string) =>
 
 export const useMoments = (petId: string) => useOwned(useAll('moments'), petId, newestMomentFirst);
 
-export function useLatestWeighings() {
-  const entries = useAll('entries');
-  return useMemo(() => latestWeighings(entries), [entries]);
-}
+const weighingsByLog = new WeakMap<object, ReturnType<typeof latestWeighings>>();
+
+/** All pets share one pass over the log, and a new entry redraws only the pet that it weighs. */
+export const useLatestWeightKg = (petId: string) =>
+  useAppStore(({ entries }) => {
+    const latest = weighingsByLog.get(entries) ?? latestWeighings(entries);
+    weighingsByLog.set(entries, latest);
+    return latest.get(petId)?.weightKg;
+  });
 
 /** In the order in which they were added. */
 export function usePets() {

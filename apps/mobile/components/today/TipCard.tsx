@@ -11,6 +11,7 @@ import { Card, Divider } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { dotted, useCareText } from '@/hooks/useCareText';
+import { useLatestWeightKg } from '@/hooks/usePetRecords';
 import { themedStyles } from '@/hooks/useTheme';
 import { petRoutes } from '@/lib/petRoutes';
 import { dailyTips } from '@/lib/rules/dailyTips';
@@ -23,16 +24,11 @@ const ICONS: Record<TipCategory, IconName> = {
   coat: 'sparkles-outline',
 };
 
-interface TipCardProps {
-  pet: Pet;
-  weightKg: number | undefined;
-  today: string;
-}
-
-export const TipCard = memo(function TipCard({ pet, weightKg, today }: TipCardProps) {
+export const TipCard = memo(function TipCard({ pet, today }: { pet: Pet; today: string }) {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
   const text = useCareText();
+  const weightKg = useLatestWeightKg(pet.id);
   return (
     <Card flush>
       <Row

@@ -8,7 +8,6 @@ import { AppText } from '@/components/ui/AppText';
 import { SectionTitle } from '@/components/ui/Header';
 import { useContentStyle } from '@/hooks/useContentStyle';
 import { useNotificationStatus } from '@/hooks/useNotificationStatus';
-import { useLatestWeighings } from '@/hooks/usePetRecords';
 import { useSheet } from '@/hooks/useSheet';
 import { themedStyles } from '@/hooks/useTheme';
 import { toIsoDate } from '@/lib/rules/dates';
@@ -32,7 +31,6 @@ export function TodayList({ pets, now }: { pets: Pet[]; now: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const sheet = useSheet<PetReminder>();
-  const weighings = useLatestWeighings();
   const reminders = useAppStore((state) => state.reminders);
   const due = useMemo(() => dueSoon(reminders, pets, now), [reminders, pets, now]);
   // A browser can never alert. Reminders and Settings say so, and Today need not every day.
@@ -51,9 +49,7 @@ export function TodayList({ pets, now }: { pets: Pet[]; now: number }) {
     if ('reminder' in item) {
       return <DueReminderRow {...item} now={now} onOpen={sheet.open} />;
     }
-    return (
-      <TipCard pet={item} weightKg={weighings.get(item.id)?.weightKg} today={toIsoDate(now)} />
-    );
+    return <TipCard pet={item} today={toIsoDate(now)} />;
   }
 
   const header = (

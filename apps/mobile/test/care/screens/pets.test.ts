@@ -1,11 +1,13 @@
 import { install, launch, press, systemNotifications as system } from './phone';
 
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { photoStore } from '@/lib/photoStore';
+import { dailyTips } from '@/lib/rules/dailyTips';
+import { saveEntry } from '@/store/entries';
 import { services } from '@/store/services';
 
-import { aMoment, anEntry, aPet, aReminder } from '../../support/records';
+import { aMoment, anEntry, aPet, aReminder, at, aWeighing } from '../../support/records';
 
 const stored = async () => (await services.repository.load()).records;
 
@@ -58,4 +60,18 @@ test('on iOS the breed is chosen on a wheel that the filter shortens', async () 
   fireEvent(wheel, 'change', { nativeEvent: { newValue: 'basset-hound', newIndex: 1 } });
   await press('Save');
   expect((await stored()).pets).toMatchObject([{ name: 'Rex', breedId: 'basset-hound' }]);
+});
+
+test('a mixed dog’s tips on Today follow its latest weight', async () => {
+  jest.setSystemTime(at('2027-03-10 12:00'));
+  const pet = aPet({ birthday: '2024-01-01' });
+  const tipsAt = (kg?: number) => dailyTips(pet, kg, '2027-03-10').map(({ text }) => text);
+  const shown = () => screen.getAllByTestId('tip').map(({ props }) => props.children);
+  await install({ pets: [pet] });
+  await launch();
+  expect(shown()).toEqual(tipsAt());
+
+  await act(() => saveEntry(aWeighing('2027-03-01', 60)));
+  expect(shown()).toEqual(tipsAt(60));
+  expect(tipsAt(60)).not.toEqual(tipsAt());
 });
