@@ -30,7 +30,8 @@ const SCRATCH_SUFFIX = '.partial';
 const ABANDONED_AFTER_MS = 15 * 60_000;
 
 /** A killed process leaves its scratch file behind. A fresh one may be another process's. */
-async function removeAbandonedScratchFiles(folder: string) {
+export async function removeAbandonedScratchFiles(folder: string) {
+  if (!existsSync(folder)) return;
   for (const name of await readdir(folder)) {
     if (!name.endsWith(SCRATCH_SUFFIX)) continue;
     const path = join(folder, name);
@@ -42,7 +43,6 @@ async function removeAbandonedScratchFiles(folder: string) {
 /** Lends `use` a unique path beside `path`, and removes whatever is left there afterwards. */
 export async function withScratchFile(path: string, use: (scratch: string) => Promise<void>) {
   await mkdir(dirname(path), { recursive: true });
-  await removeAbandonedScratchFiles(dirname(path));
   const scratch = `${path}.${randomUUID()}${SCRATCH_SUFFIX}`;
   try {
     await use(scratch);

@@ -1,7 +1,13 @@
 import { rename, writeFile } from 'node:fs/promises';
 import { homedir } from 'node:os';
 import { join } from 'node:path';
-import { download, downloadSize, isIntact, withScratchFile } from './download';
+import {
+  download,
+  downloadSize,
+  isIntact,
+  removeAbandonedScratchFiles,
+  withScratchFile,
+} from './download';
 import { ENCODERS, type Encoder } from './encoders/files';
 
 export const defaultModelDir = join(
@@ -15,6 +21,7 @@ export async function prepareModel(
   onProgress: (progress: { receivedBytes: number; totalBytes: number }) => void,
   encoders: Encoder[] = Object.values(ENCODERS),
 ): Promise<void> {
+  await removeAbandonedScratchFiles(modelDir);
   const needed: Encoder[] = [];
   for (const encoder of encoders) {
     if (!(await isIntact(join(modelDir, encoder.fileName), encoder.sha256))) needed.push(encoder);

@@ -1,19 +1,32 @@
+// Plain loops: map and reduce on typed arrays are several times slower.
+
 export function dot(a: Float32Array, b: Float32Array): number {
   let sum = 0;
   for (let index = 0; index < a.length; index++) sum += (a[index] ?? 0) * (b[index] ?? 0);
   return sum;
 }
 
-export function unit(vector: Float32Array): Float32Array {
-  const length = Math.sqrt(dot(vector, vector));
-  return vector.map((value) => value / length);
+export function scale(vector: Float32Array, factor: number): Float32Array {
+  const scaled = new Float32Array(vector.length);
+  for (let index = 0; index < vector.length; index++) scaled[index] = (vector[index] ?? 0) * factor;
+  return scaled;
+}
+
+export const unit = (vector: Float32Array) => scale(vector, 1 / Math.sqrt(dot(vector, vector)));
+
+export function sum(values: Float32Array): number {
+  let total = 0;
+  for (let index = 0; index < values.length; index++) total += values[index] ?? 0;
+  return total;
 }
 
 export function softmax(logits: Float32Array): Float32Array {
-  const peak = Math.max(...logits);
-  const powers = logits.map((logit) => Math.exp(logit - peak));
-  const total = powers.reduce((sum, power) => sum + power, 0);
-  return powers.map((power) => power / total);
+  let peak = -Infinity;
+  for (let index = 0; index < logits.length; index++) peak = Math.max(peak, logits[index] ?? 0);
+  const powers = new Float32Array(logits.length);
+  for (let index = 0; index < logits.length; index++)
+    powers[index] = Math.exp((logits[index] ?? 0) - peak);
+  return scale(powers, 1 / sum(powers));
 }
 
 export function concatenate(parts: Float32Array[]): Float32Array {

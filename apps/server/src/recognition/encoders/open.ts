@@ -1,10 +1,10 @@
 import { join } from 'node:path';
 import { openModel } from '../onnx/runtime';
-import { VIEW_SHAPE } from '../onnx/transformer';
-import { unit } from '../vectors';
+import { PATCH_GRID, VIEW_SHAPE } from '../onnx/transformer';
+import { splitRows, unit } from '../vectors';
 import { ENCODERS } from './files';
 
-/** Each encoder takes a view, and gives an embedding of length 1. */
+/** Each encoder takes a view, and gives vectors of length 1. */
 export async function openEncoders(modelDir: string, threads?: number) {
   const small = await openModel(join(modelDir, ENCODERS.small.fileName), threads);
   const large = await openModel(join(modelDir, ENCODERS.large.fileName), threads);
@@ -12,7 +12,10 @@ export async function openEncoders(modelDir: string, threads?: number) {
   return {
     async small(view: Uint8Array) {
       const output = await small(inputsOf(view));
-      return { embedding: unit(output('embedding')), patches: output('patches') };
+      return {
+        embedding: unit(output('embedding')),
+        patches: splitRows(output('patches'), PATCH_GRID ** 2).map(unit),
+      };
     },
     large: async (view: Uint8Array) => unit((await large(inputsOf(view)))('embedding')),
   };

@@ -1,0 +1,48 @@
+import type { IdentifyResponse } from '@petbreed/contract';
+import { sureness, toAnswer, type BreedNames } from './answer';
+import type { Picture } from './decode';
+import type { Encoders } from './encoders/open';
+import { loadLinear, scoresOf, type StoredLinear } from './linear';
+import { closerRegion } from './locate';
+import { concatenate } from './vectors';
+import { viewOf } from './view';
+
+/** What `npm run fit` writes to head.json. */
+export interface Head {
+  names: BreedNames;
+  /** Scores one patch of the small encoder as "pet" or "not". */
+  locator: StoredLinear;
+  /** Scores the small encoder's embedding. */
+  quick: StoredLinear;
+  /** The quick answer stands when it is at least this sure. */
+  quickSuffices: number;
+  /** Scores both encoders' embeddings. */
+  full: StoredLinear;
+}
+
+/** A small model finds the animal and answers the easy photos; a large one joins in for the rest. */
+export function createRecogniser(encoders: Encoders, head: Head) {
+  const locator = loadLinear(head.locator);
+  const quick = loadLinear(head.quick);
+  const full = loadLinear(head.full);
+
+  async function lookAtAnimal(picture: Picture) {
+    const frame = await viewOf(picture);
+    const { embedding, patches } = await encoders.small(frame);
+    const chances = Float32Array.from(patches, (patch) => scoresOf(locator, patch)[0] ?? 0);
+    const region = closerRegion(chances, picture);
+    if (!region) return { view: frame, embedding };
+    const view = await viewOf(picture, region);
+    return { view, embedding: (await encoders.small(view)).embedding };
+  }
+
+  return async (picture: Picture): Promise<IdentifyResponse> => {
+    const { view, embedding } = await lookAtAnimal(picture);
+    const quickScores = scoresOf(quick, embedding);
+    if (sureness(quickScores, head.names) >= head.quickSuffices) {
+      return toAnswer(quickScores, head.names);
+    }
+    const features = concatenate([embedding, await encoders.large(view)]);
+    return toAnswer(scoresOf(full, features), head.names);
+  };
+}
