@@ -45,6 +45,20 @@ for (const [name, fail, cause] of [
   });
 }
 
+test('after an unreadable file, the waiting photo can be sent and its failure shows', async ({
+  page,
+}) => {
+  const uploads = await startAnalysis(page);
+  await button(page, 'Cancel').click();
+  await pickPhoto(page, Buffer.from('not a photo'));
+  await expect(page.getByRole('alert')).toContainText('could not be read as a photo');
+
+  await button(page, 'Identify this photo').click();
+  await expect.poll(() => uploads.length).toBe(2);
+  await uploads[1].abort();
+  await expect(page.getByRole('alert')).toContainText('Identification needs a connection');
+});
+
 test('a slow request says "Still trying" at 8 s, and is aborted at 30 s', async ({ page }) => {
   await page.clock.install();
   await startAnalysis(page);

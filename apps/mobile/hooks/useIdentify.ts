@@ -12,7 +12,7 @@ import { discardPendingPhoto, usePendingPhoto } from '@/store/pendingPhoto';
 export function useIdentify() {
   const photo = usePendingPhoto();
   const { start, cancel, analysing, slow, failure } = useRecognition(photo);
-  const { pick, preparing, problem } = usePhotoPicker(async (uri) =>
+  const { pick, preparing, problem, clearProblem } = usePhotoPicker(async (uri) =>
     start(await keepPickedPhoto(uri)),
   );
   const resultId = useIdentifyFlow(({ latest, unopened }) =>
@@ -34,7 +34,11 @@ export function useIdentify() {
     problem: problem ?? (photoLost ? ('unreadable' as const) : undefined),
     failure: photoLost || problem ? undefined : failure,
     pick,
-    send: () => photo && start(photo),
+    send() {
+      // What went wrong with another photo must not hide how this request ends.
+      clearProblem();
+      if (photo) start(photo);
+    },
     cancel,
     discard: () => discardPendingPhoto().catch(showSaveFailure),
   };

@@ -33,5 +33,5 @@ export function usePhotoPicker(onPhoto: (uri: string) => unknown) {
     }
   }
 
-  return { pick, preparing, problem };
+  return { pick, preparing, problem, clearProblem: () => setProblem(undefined) };
 }
