@@ -1,5 +1,5 @@
 import type { Breed, Species } from '@petbreed/catalog';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
@@ -9,6 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { FactRow } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { useCareText } from '@/hooks/useCareText';
+import type { useSheet } from '@/hooks/useSheet';
 import type { Pet } from '@/lib/rules/records';
 import { showToast } from '@/lib/toast';
 import { assignToPet } from '@/store/identifications';
@@ -16,19 +17,18 @@ import { assignToPet } from '@/store/identifications';
 import { AssignChoices } from './AssignChoices';
 
 interface AssignSheetProps {
-  visible: boolean;
+  sheet: ReturnType<typeof useSheet<void>>;
   identificationId: string;
   species: Species;
   /** Best first. */
   breeds: Breed[];
   pets: Pet[];
-  onClose: () => void;
   onCreatePet: () => void;
 }
 
 /** Choose, then confirm. Both steps share one sheet, because iOS cannot chain two. */
 export function AssignSheet(props: AssignSheetProps) {
-  const { visible, identificationId, species, breeds, pets, onClose, onCreatePet } = props;
+  const { sheet, identificationId, species, breeds, pets, onCreatePet } = props;
   const { t } = useTranslation();
   const petText = useCareText();
   const [chosenBreed, setBreed] = useState<Breed>();
@@ -36,19 +36,13 @@ export function AssignSheet(props: AssignSheetProps) {
   // The pet as it was before the change, so that its old breed stays put while the sheet closes.
   const [confirming, setConfirming] = useState<Pet>();
   const [failed, setFailed] = useState(false);
-  const afterClosing = useRef<() => void>(undefined);
   const breed = chosenBreed ?? breeds[0];
   const pet = chosenPet ?? (pets.length === 1 ? pets[0] : undefined);
   if (!breed) return null;
 
-  const closeThen = (next: () => void) => {
-    afterClosing.current = next;
-    onClose();
-  };
-
   const confirm = ({ id, name }: Pet) =>
     assignToPet({ identificationId, petId: id, breedId: breed.id }).then(
-      () => closeThen(() => showToast(t('result.assign.done', { pet: name, breed: breed.name }))),
+      () => sheet.close(() => showToast(t('result.assign.done', { pet: name, breed: breed.name }))),
       () => setFailed(true),
     );
 
@@ -57,25 +51,23 @@ export function AssignSheet(props: AssignSheetProps) {
     setPet(undefined);
     setConfirming(undefined);
     setFailed(false);
-    afterClosing.current?.();
-    afterClosing.current = undefined;
+    sheet.props.onClosed();
   };
 
   return (
     <Sheet
-      visible={visible}
+      {...sheet.props}
       title={
         confirming
           ? t('result.assign.question', { pet: confirming.name })
           : t('result.assign.action')
       }
-      onClose={onClose}
       onClosed={finish}
     >
       {pets.length === 0 && (
         <>
           <AppText color="quiet">{t(`result.assign.noPets.${species}`)}</AppText>
-          <Button label={t('result.createPet')} onPress={() => closeThen(onCreatePet)} />
+          <Button label={t('result.createPet')} onPress={() => sheet.close(onCreatePet)} />
         </>
       )}
       {pets.length > 0 && !confirming && (
@@ -104,7 +96,7 @@ export function AssignSheet(props: AssignSheetProps) {
           <AppText color="quiet">{t('result.assign.effect')}</AppText>
           {failed && <Notice tone="danger" message={t('common.saveFailed')} />}
           <Button label={t('result.assign.confirm')} onPress={() => confirm(confirming)} />
-          <Button label={t('common.cancel')} variant="plain" onPress={onClose} />
+          <Button label={t('common.cancel')} variant="plain" onPress={sheet.props.onClose} />
         </>
       )}
     </Sheet>

@@ -8,6 +8,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useSaveToHistory } from '@/hooks/useResult';
+import { useSheet } from '@/hooks/useSheet';
+import { petRoutes } from '@/lib/petRoutes';
 import { articleOf, articlesOf } from '@/lib/rules/candidates';
 import { MAX_PETS } from '@/lib/rules/limits';
 import type { Identification } from '@/lib/rules/records';
@@ -19,7 +21,7 @@ export function ResultActions({ record, species }: { record: Identification; spe
   const { t } = useTranslation();
   const { saved, setSaved } = useSaveToHistory(record);
   const pets = useAppStore((state) => state.pets);
-  const [assigning, setAssigning] = useState(false);
+  const assignSheet = useSheet();
   const [refused, setRefused] = useState(false);
   const assignedTo = pets.find(({ id }) => id === record.petId);
   const breeds = articlesOf(record);
@@ -29,15 +31,14 @@ export function ResultActions({ record, species }: { record: Identification; spe
     setRefused(full);
     if (full) return;
     const breed = articleOf(record.candidates[0]);
-    router.navigate({
-      pathname: '/pet/edit',
-      params: {
+    router.navigate(
+      petRoutes.editor({
         species,
         photo: record.photoUri,
         identificationId: record.id,
         ...(breed && { breedId: breed.id }),
-      },
-    });
+      }),
+    );
   }
 
   return (
@@ -51,7 +52,7 @@ export function ResultActions({ record, species }: { record: Identification; spe
               icon="pricetag-outline"
               title={t('result.assign.action')}
               subtitle={assignedTo && t('result.assign.assignedTo', { pet: assignedTo.name })}
-              onPress={() => setAssigning(true)}
+              onPress={() => assignSheet.open()}
             />
             <Divider />
           </>
@@ -60,12 +61,11 @@ export function ResultActions({ record, species }: { record: Identification; spe
       </Card>
       {refused && <Notice tone="danger" message={t('result.tooManyPets', { max: MAX_PETS })} />}
       <AssignSheet
-        visible={assigning}
+        sheet={assignSheet}
         identificationId={record.id}
         breeds={breeds}
         pets={pets.filter((pet) => pet.species === species)}
         species={species}
-        onClose={() => setAssigning(false)}
         onCreatePet={createPet}
       />
     </>
