@@ -5,6 +5,7 @@ import { button, openApp, storedPhotos, storedRecords } from '../support/app';
 import { identifyAs, verdict } from '../support/identify';
 import { aPet } from '../support/records';
 import { REPLIES } from '../support/replies';
+import { SMALL_PHONE } from '../support/settings';
 
 const history = (page: Page) => storedRecords(page, 'identifications');
 const link = (page: Page, name: RegExp) => page.getByRole('link', { name });
@@ -17,6 +18,7 @@ test('a match leads with its breed at a glance, and each candidate opens its art
   await expect(verdict(page)).toContainText(/Beagle.*72%.*Good resemblance.*not proof of ancestry/);
   await expect(page.getByText(/^\d+–\d+ years$/)).toBeInViewport();
   await expect(page.getByText('Resemblance is not ancestry')).toBeVisible();
+  await expect(page.getByText('Many dogs are mixes')).toBeVisible();
   await expect(page.getByTestId('comparison')).toHaveCount(0);
 
   await link(page, /Basset Hound, 18%/).click();
@@ -32,6 +34,7 @@ test('a close pair is compared, and a cat comes with the word that most have no 
 }) => {
   await identifyAs(page, REPLIES.close);
   await expect(verdict(page)).toContainText('most cats have no breed');
+  await expect(page.getByText('Most cats belong to no breed')).toBeVisible();
   await expect(page.getByTestId('comparison')).toContainText(
     /Birman.*Ragdoll.*Size.*Coat.*Traits/s,
   );
@@ -42,6 +45,12 @@ test('a weak match is headed by its doubt, and offers photo tips', async ({ page
   await expect(verdict(page).getByRole('heading')).toHaveText('Not sure, perhaps a mix');
   await expect(link(page, /\d+%/)).toHaveText([/34%/, /27%/, /12%/]);
   await expect(page.getByText('For a better photo')).toBeVisible();
+});
+
+test('on a small phone, a weak match shows its best breed without scrolling', async ({ page }) => {
+  await page.setViewportSize(SMALL_PHONE);
+  await identifyAs(page, REPLIES.unsure);
+  await expect(link(page, /34%/)).toBeInViewport({ ratio: 1 });
 });
 
 test('with no clear breed the species is kept, and saved', async ({ page }) => {
@@ -105,6 +114,7 @@ test('Assign to pet shows the old and the new breed, and Cancel changes nothing'
 
   await chooseBassetForRex();
   await button(page, 'Change breed').click();
+  await expect(page.getByText('Rex is now listed as Basset Hound')).toBeInViewport({ ratio: 1 });
   await expect(page.getByText('Assigned to Rex')).toBeVisible();
   expect((await storedRecords(page, 'pets'))[0].breedId).toBe('basset-hound');
 });

@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { useLargeText } from '@/hooks/useLargeText';
 import { usePhotoShape } from '@/hooks/usePhotoShape';
+import { useShortScreen } from '@/hooks/useShortScreen';
 import { useTheme } from '@/hooks/useTheme';
 
 export interface PhotoFrame {
@@ -10,15 +11,19 @@ export interface PhotoFrame {
 }
 
 /** The most of the window's height that leaves the verdict and the disclaimer in view. */
-const TALLEST = { normal: 0.42, largeText: 0.22 };
+const TALLEST = { normal: 0.42, crowded: 0.3, largeText: 0.22 };
 /** Trimming this much looks better than slivers at the sides, and cannot lose the animal. */
 const HARMLESS_TRIM = 0.15;
 
-/** How Result frames a photo: edge to edge if its shape allows, and otherwise whole. */
-export function usePhotoFrame(uri: string | undefined): PhotoFrame {
+/**
+ * How Result frames a photo: edge to edge if its shape allows, and otherwise whole. `listBelow`
+ * says that the breeds come after the verdict, and need room too.
+ */
+export function usePhotoFrame(uri: string | undefined, listBelow: boolean): PhotoFrame {
   const window = useWindowDimensions();
   const width = Math.min(window.width, useTheme().size.content);
-  const tallest = window.height * TALLEST[useLargeText() ? 'largeText' : 'normal'];
+  const room = useShortScreen() && listBelow ? 'crowded' : 'normal';
+  const tallest = window.height * TALLEST[useLargeText() ? 'largeText' : room];
   const shape = usePhotoShape(uri);
   const natural = shape ? width / shape : Infinity;
   const height = Math.round(Math.min(tallest, Math.max(natural, width / 2)));

@@ -57,7 +57,9 @@ const useStyles = themedStyles(({ space }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    marginVertical: -5,
+    // A thumb-sized target that takes only the room of its text.
+    marginVertical: -6,
+    paddingVertical: 6,
   },
   bar: { marginVertical: 6 },
   score: { flexDirection: 'row', alignItems: 'center', gap: space.md },

@@ -1,3 +1,4 @@
+import type { Species } from '@petbreed/catalog';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
@@ -23,17 +24,16 @@ export function PhotoTips() {
   );
 }
 
-const POINTS = [
-  { id: 'ancestry', icon: 'git-network-outline' },
-  { id: 'mixes', icon: 'paw-outline' },
-  { id: 'photo', icon: 'camera-outline' },
-] as const;
-
-export function HowToRead() {
+export function HowToRead({ species }: { species: Species }) {
   const { t } = useTranslation();
+  const points = [
+    { id: 'ancestry', icon: 'git-network-outline' },
+    { id: species, icon: 'paw-outline' },
+    { id: 'photo', icon: 'camera-outline' },
+  ] as const;
   return (
     <Card title={t('result.howToRead.title')}>
-      {POINTS.map(({ id, icon }) => (
+      {points.map(({ id, icon }) => (
         <Bullet key={id} icon={icon}>
           <AppText variant="row">{t(`result.howToRead.${id}.title`)}</AppText>
           <AppText color="quiet">{t(`result.howToRead.${id}.message`)}</AppText>

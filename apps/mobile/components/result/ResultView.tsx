@@ -23,9 +23,9 @@ import { headline, spokenResult } from './verdictText';
 export function ResultView({ record, reopened }: { record: Identification; reopened: boolean }) {
   const { t, i18n } = useTranslation();
   const photoUri = useStoredPhoto(record.photoUri);
-  const frame = usePhotoFrame(photoUri);
-  const drawn = useAfterFirstFrame();
   const verdict = verdictOf(record);
+  const frame = usePhotoFrame(photoUri, verdict.kind === 'unsure');
+  const drawn = useAfterFirstFrame();
   const species = verdict.kind === 'none' ? undefined : verdict.species;
 
   const spoken = spokenResult(t, record);
@@ -56,7 +56,7 @@ export function ResultView({ record, reopened }: { record: Identification; reope
             <>
               <ResultActions record={record} species={species} />
               <Button label={t('result.another')} icon="scan" onPress={backToIdentify} />
-              <HowToRead />
+              <HowToRead species={species} />
             </>
           )}
         </>
