@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { formatHeightRange, formatRange, formatWeightRange } from '@/lib/rules/breedRanges';
 import { useSettings } from '@/store/settings';
 
-export type Fact = 'size' | 'weight' | 'height' | 'lifespan' | 'exercise' | 'coat';
+type Fact = 'size' | 'weight' | 'height' | 'lifespan' | 'exercise' | 'coat';
 
 /** Words a breed's figures in the user's language and unit. */
 export function useBreedFacts(): (breed: Breed) => Record<Fact, string> {

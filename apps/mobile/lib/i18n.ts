@@ -17,7 +17,7 @@ declare module 'i18next' {
 }
 
 export const LANGUAGES = ['en', 'es'] as const;
-export type Language = (typeof LANGUAGES)[number];
+type Language = (typeof LANGUAGES)[number];
 
 /** The chosen language if we have it, else the first of the phone's that we have, else English. */
 export function resolveLanguage(locales: readonly Locale[], chosen?: string): Language {

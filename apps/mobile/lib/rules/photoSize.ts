@@ -1,4 +1,4 @@
-export const MAX_EDGE = 1024;
+const MAX_EDGE = 1024;
 export const JPEG_QUALITY = 0.8;
 
 export interface Size {
