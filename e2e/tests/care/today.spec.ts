@@ -40,7 +40,9 @@ test('acceptance check 3: a Beagle has the same four dog tips all day', async ({
 test('acceptance check 7: Done on a monthly reminder adds an entry and moves it a month', async ({
   page,
 }) => {
-  const reminders = [aReminder({ dueAt: NOW + 6 * HOUR, anchorDay: 10, repeatUnit: 'month' })];
+  const reminders = [
+    aReminder({ dueAt: NOW + 6 * HOUR, anchorDay: 10, anchorTime: '18:00', repeatUnit: 'month' }),
+  ];
   await openApp(page, '/', { records: { pets, reminders } });
   await tap(page, /Worming tablet/);
   await button(page, 'Done').dblclick();

@@ -31,6 +31,7 @@ export const UNITS = ['kg', 'lb'] as const;
 const id = z.string().min(1);
 const timestamp = z.number().min(-8.64e15).max(8.64e15);
 const isoDate = z.iso.date();
+export const clockTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 /** A file name in the photo store, never a path: the iOS document path changes on update. */
 export const photoName = z.string().regex(/^[\w-]+\.jpg$/);
 
@@ -67,6 +68,8 @@ const reminderSchema = z.object({
   dueAt: timestamp,
   /** The day of the month that was meant, which a short month or a snooze must not move. */
   anchorDay: z.int().min(1).max(31),
+  /** Likewise the time of day, as "09:30", which a clock change or a snooze must not move. */
+  anchorTime: clockTime,
   repeatUnit: z.enum(REPEAT_UNITS),
   repeatEvery: z.int().min(1),
   enabled: z.boolean(),

@@ -1,6 +1,6 @@
 import { nameKey } from '@petbreed/catalog';
 
-import { addDays, addMonths, DAY_MS, toClockTime, toInstant, toIsoDate } from './dates';
+import { addDays, addMonths, DAY_MS, toInstant, toIsoDate } from './dates';
 import type { HealthEntry, Pet, Reminder } from './records';
 
 const TODAY_LOOKS_AHEAD_MS = 7 * DAY_MS;
@@ -37,16 +37,17 @@ function dateAfterSteps({ dueAt, repeatUnit, repeatEvery, anchorDay }: Reminder,
   const due = toIsoDate(dueAt);
   const units = steps * repeatEvery;
   if (repeatUnit !== 'month') return addDays(due, repeatUnit === 'week' ? units * 7 : units);
+  // West of where it was set, a turn can fall on the eve of its day, and must not come twice.
+  const morrow = addDays(due, 1);
   // Snoozed from 31 January into February, it is still January's turn: February's is not skipped.
-  const snoozedPastMonthEnd = addMonths(due, 0, anchorDay) > due;
-  return addMonths(due, snoozedPastMonthEnd ? units - 1 : units, anchorDay);
+  const lastMonthsTurn = addMonths(morrow, 0, anchorDay) > morrow;
+  return addMonths(morrow, lastMonthsTurn ? units - 1 : units, anchorDay);
 }
 
 /** Steps by the local calendar, keeping the time of day: at least once, then on past `now`. */
 export function nextDueAt(reminder: Reminder, now: number): number {
-  const time = toClockTime(reminder.dueAt);
   for (let steps = 1; ; steps += 1) {
-    const dueAt = toInstant(dateAfterSteps(reminder, steps), time);
+    const dueAt = toInstant(dateAfterSteps(reminder, steps), reminder.anchorTime);
     if (dueAt > now) return dueAt;
   }
 }

@@ -55,6 +55,7 @@ export const aReminder = (fields: Partial<Reminder> & { dueAt: number }): Remind
   type: 'deworming',
   title: 'Worming tablet',
   anchorDay: new Date(fields.dueAt).getDate(),
+  anchorTime: new Date(fields.dueAt).toTimeString().slice(0, 5),
   repeatUnit: 'none',
   repeatEvery: 1,
   enabled: true,

@@ -2,7 +2,13 @@ import { z } from 'zod';
 
 import { dateParts, toClockTime, toInstant, toIsoDate } from '../dates';
 import { REPEAT_EVERY } from '../limits';
-import { REMINDER_TYPES, REPEAT_UNITS, type HealthEntry, type Reminder } from '../records';
+import {
+  clockTime,
+  REMINDER_TYPES,
+  REPEAT_UNITS,
+  type HealthEntry,
+  type Reminder,
+} from '../records';
 import { problem, requiredDate, requiredText } from './fields';
 
 const DEFAULT_TIME = '09:00';
@@ -17,7 +23,7 @@ export const reminderForm = (saved?: Reminder) =>
       type: z.enum(REMINDER_TYPES),
       title: requiredText('title'),
       date: requiredDate,
-      time: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, problem('timeMissing').message),
+      time: z.string().refine((time) => clockTime.safeParse(time).success, problem('timeMissing')),
       repeatUnit: z.enum(REPEAT_UNITS),
       repeatEvery: z.string().trim(),
       enabled: z.boolean(),
@@ -28,14 +34,15 @@ export const reminderForm = (saved?: Reminder) =>
     )
     .transform(({ date, time, repeatEvery, ...fields }) => {
       const sameDate = saved !== undefined && date === toIsoDate(saved.dueAt);
+      const sameInstant = sameDate && time === toClockTime(saved.dueAt);
       // A weekly or daily reminder has walked away from its first date. Made monthly, it means
       // the date on show.
-      const keepsAnchor =
-        sameDate && (saved.repeatUnit === 'month' || fields.repeatUnit !== 'month');
+      const keepsDay = sameDate && saved.repeatUnit === 'month';
       return {
         ...fields,
-        dueAt: sameDate && time === toClockTime(saved.dueAt) ? saved.dueAt : toInstant(date, time),
-        anchorDay: keepsAnchor ? saved.anchorDay : dateParts(date).day,
+        dueAt: sameInstant ? saved.dueAt : toInstant(date, time),
+        anchorDay: keepsDay ? saved.anchorDay : dateParts(date).day,
+        anchorTime: sameInstant ? saved.anchorTime : time,
         repeatEvery: fields.repeatUnit === 'none' ? 1 : Number(repeatEvery),
       };
     });

@@ -11,8 +11,7 @@ import { aPet, aReminder, at } from '../../support/records';
 
 declare function setTimeZone(zone: string): void;
 
-const { addDays, addMonths, DAY_MS, dateParts, dayNumber, toClockTime, toInstant, toIsoDate } =
-  dates;
+const { addDays, addMonths, DAY_MS, dayNumber, toClockTime, toInstant, toIsoDate } = dates;
 const check = (property: fc.IProperty<any>) => fc.assert(property, { seed: 7, numRuns: 300 });
 
 const anyDate = fc.nat(8 * 365).map((days) => addDays('2023-01-01', days));
@@ -183,10 +182,27 @@ describe('across a clock change', () => {
     expect(nextDueAt(daily(due), at(due))).toBe(at(due) + hours * 3_600_000);
   });
 
-  test('a time that is skipped falls an hour later on the same date', () => {
-    const next = nextDueAt(daily('2027-03-13 02:30'), at('2027-03-13 02:30'));
-    expect([dateParts(toIsoDate(next)).day, toClockTime(next)]).toEqual([14, '03:30']);
+  test('a time that is skipped falls an hour later on that date only, even after an edit', () => {
+    const skipped = afterDone(daily('2027-03-13 02:30'), at('2027-03-13 02:30'));
+    expect(skipped.dueAt).toBe(at('2027-03-14 03:30'));
+    const fields = reminderForm(skipped).parse({ ...reminderValues(skipped), title: 'New' });
+    expect(nextDueAt({ ...skipped, ...fields }, skipped.dueAt)).toBe(at('2027-03-15 02:30'));
   });
+
+  test('after a late snooze, a daily reminder returns to its own time', () => {
+    const snoozed = afterSnooze(daily('2027-03-10 09:00'), at('2027-03-13 14:37'));
+    expect(nextDueAt(snoozed, snoozed.dueAt)).toBe(at('2027-03-15 09:00'));
+  });
+});
+
+test.each([
+  ['2027-01-15 08:00', '2027-02-15 08:00'],
+  ['2027-02-01 08:00', '2027-03-01 08:00'],
+])('monthly for %s in Madrid and done in Los Angeles, it is next due on %s', (due, next) => {
+  setTimeZone('Europe/Madrid');
+  const monthly = aReminder({ dueAt: at(due), repeatUnit: 'month' });
+  setTimeZone('America/Los_Angeles');
+  expect(nextDueAt(monthly, monthly.dueAt)).toBe(at(next));
 });
 
 test.each([
