@@ -1,4 +1,4 @@
-import { onOutsideChange } from '@/lib/repository/outsideChanges';
+import { onOtherTabWrite } from '@/lib/otherTabs';
 import { NewerFormatError } from '@/lib/repository/types';
 
 import { bestEffort, inTurn, useAppStore } from './appStore';
@@ -28,4 +28,4 @@ export const loadStore = () =>
   });
 
 // Otherwise a second browser tab would save its stale pages over what the first one added.
-onOutsideChange(() => void inTurn(readRecords));
+onOtherTabWrite(() => void inTurn(readRecords));

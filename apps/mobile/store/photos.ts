@@ -1,4 +1,5 @@
 import { newId } from '@/lib/ids';
+import { claimedPhotos, claimPhoto } from '@/lib/otherTabs';
 import { upsert } from '@/lib/rules/records';
 
 import { all, bestEffort, inTurn, put, remove, useAppStore } from './appStore';
@@ -25,10 +26,11 @@ export async function noteForDeletion(names: (string | null | undefined)[]) {
 }
 
 export async function deleteNotedPhotos() {
+  if (all('photosToDelete').length === 0) return;
+  const claimed = await claimedPhotos();
   const due = all('photosToDelete')
     .map(({ id }) => id)
-    .filter((name) => !holds.includes(name));
-  if (due.length === 0) return;
+    .filter((name) => !holds.includes(name) && !claimed.includes(name));
   const inUse = photosInUse();
   for (const name of due) if (!inUse.has(name)) await services.photos.remove(name);
   await remove('photosToDelete', due);
@@ -44,9 +46,9 @@ export async function droppingPhoto(name: string | null | undefined, change: () 
 /** Hands `save` a new copy of the photo. Noted first, the copy outlasts it only if it is in use. */
 export async function withPhotoCopy<T>(sourceUri: string, save: (name: string) => Promise<T>) {
   const name = `${newId()}.jpg`;
-  await noteForDeletion([name]);
   const release = holdPhoto(name);
   try {
+    await noteForDeletion([name]);
     await services.photos.keep(sourceUri, name);
     return await save(name);
   } finally {
@@ -60,12 +62,13 @@ export async function withPhotoCopy<T>(sourceUri: string, save: (name: string) =
  */
 export function holdPhoto(name: string) {
   holds.push(name);
+  const unclaim = claimPhoto(name);
   let held = true;
   return () => {
     if (!held) return;
     held = false;
     holds.splice(holds.indexOf(name), 1);
-    void bestEffort(inTurn(deleteNotedPhotos));
+    void bestEffort(inTurn(() => unclaim().then(deleteNotedPhotos)));
   };
 }
 

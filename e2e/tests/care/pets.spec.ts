@@ -171,3 +171,25 @@ test('two tabs do not overwrite each other’s pets', async ({ page, context }) 
   await expectHeading(other, 'Tom');
   expect(await storedRecords(other, 'pets')).toMatchObject([{ name: 'Rex' }, { name: 'Tom' }]);
 });
+
+test('another tab spares an unsaved form’s photo, until the form’s tab is closed', async ({
+  page,
+  context,
+}) => {
+  const records = { pets: [aPet({ photoUri: 'rex.jpg' })] };
+  await openApp(page, '/pet/edit', { records, photos: { 'rex.jpg': await plainJpeg() } });
+  await pickPhoto(page, await plainJpeg());
+  await expect.poll(() => storedPhotos(page)).toHaveLength(2);
+  const chosen = (await storedPhotos(page)).filter((name) => name !== 'rex.jpg');
+
+  const other = await context.newPage();
+  await other.goto('/pet/edit?recordId=rex');
+  await tap(other, 'Delete pet');
+  await tap(other, 'Delete');
+  await expectHeading(other, 'No pets yet');
+  expect(await storedPhotos(other)).toEqual(chosen);
+
+  await page.close();
+  await other.reload();
+  await expect.poll(() => storedPhotos(other)).toEqual([]);
+});
