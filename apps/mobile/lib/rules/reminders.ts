@@ -33,12 +33,20 @@ export const dueSoon = (reminders: readonly Reminder[], pets: readonly Pet[], no
     ({ reminder }) => reminder.dueAt <= now + TODAY_LOOKS_AHEAD_MS,
   );
 
-function dateAfterSteps({ dueAt, repeatUnit, repeatEvery, anchorDay }: Reminder, steps: number) {
+/** In another time zone, `dueAt` can lie across midnight from the date that was meant. */
+function dateOfTurn({ dueAt, anchorTime }: Reminder) {
   const due = toIsoDate(dueAt);
+  return addDays(due, Math.round((dueAt - toInstant(due, anchorTime)) / DAY_MS));
+}
+
+function dateAfterSteps(reminder: Reminder, steps: number) {
+  const { dueAt, repeatUnit, repeatEvery, anchorDay } = reminder;
   const units = steps * repeatEvery;
-  if (repeatUnit !== 'month') return addDays(due, repeatUnit === 'week' ? units * 7 : units);
+  if (repeatUnit !== 'month') {
+    return addDays(dateOfTurn(reminder), repeatUnit === 'week' ? units * 7 : units);
+  }
   // West of where it was set, a turn can fall on the eve of its day, and must not come twice.
-  const morrow = addDays(due, 1);
+  const morrow = addDays(toIsoDate(dueAt), 1);
   // Snoozed from 31 January into February, it is still January's turn: February's is not skipped.
   const lastMonthsTurn = addMonths(morrow, 0, anchorDay) > morrow;
   return addMonths(morrow, lastMonthsTurn ? units - 1 : units, anchorDay);

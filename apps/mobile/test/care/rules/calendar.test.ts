@@ -195,14 +195,22 @@ describe('across a clock change', () => {
   });
 });
 
-test.each([
-  ['2027-01-15 08:00', '2027-02-15 08:00'],
-  ['2027-02-01 08:00', '2027-03-01 08:00'],
-])('monthly for %s in Madrid and done in Los Angeles, it is next due on %s', (due, next) => {
-  setTimeZone('Europe/Madrid');
-  const monthly = aReminder({ dueAt: at(due), repeatUnit: 'month' });
-  setTimeZone('America/Los_Angeles');
-  expect(nextDueAt(monthly, monthly.dueAt)).toBe(at(next));
+describe.each([
+  ['Europe/Madrid', 'America/Los_Angeles', '08:00'],
+  ['America/Los_Angeles', 'Europe/Madrid', '20:00'],
+])('set in %s and done in %s, across midnight from %s', (home, away, time) => {
+  test.each([
+    ['day', '2027-01-15', '2027-01-16'],
+    ['week', '2027-01-15', '2027-01-22'],
+    ['month', '2027-01-15', '2027-02-15'],
+    ['month', '2027-02-01', '2027-03-01'],
+    ['month', '2027-01-31', '2027-02-28'],
+  ] as const)('a %s on from %s is %s', (repeatUnit, due, next) => {
+    setTimeZone(home);
+    const reminder = aReminder({ dueAt: toInstant(due, time), repeatUnit });
+    setTimeZone(away);
+    expect(nextDueAt(reminder, reminder.dueAt)).toBe(toInstant(next, time));
+  });
 });
 
 test.each([
