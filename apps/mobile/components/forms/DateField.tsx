@@ -8,9 +8,12 @@ interface DateFieldProps
   extends FieldProps, Partial<Pick<DateControlProps, 'mode' | 'earliest' | 'latest'>> {
   /** For an optional date: names the button that empties it. */
   clearLabel?: string;
+  /** Runs after the field has changed, for fields that depend on this one. */
+  onChosen?: () => void;
 }
 
-export function DateField({ name, label, hint, clearLabel, ...control }: DateFieldProps) {
+export function DateField(props: DateFieldProps) {
+  const { name, label, hint, clearLabel, onChosen, ...control } = props;
   const { ref, value, onChange, error } = useField(name);
   const clear = clearLabel !== undefined && value !== '' && (
     <IconButton icon="close" label={clearLabel} onPress={() => onChange('')} />
@@ -21,7 +24,10 @@ export function DateField({ name, label, hint, clearLabel, ...control }: DateFie
         mode="date"
         label={label}
         value={value}
-        onChange={onChange}
+        onChange={(chosen) => {
+          onChange(chosen);
+          onChosen?.();
+        }}
         invalid={error !== undefined}
         focusRef={ref}
         beside={clear}

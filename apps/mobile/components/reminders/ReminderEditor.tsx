@@ -34,6 +34,8 @@ export function ReminderEditor({ pet, id, saved }: EditorProps<Reminder>) {
       : reminderValues(saved ?? { title: t('health.types.vaccination') }),
   });
   const repeatUnit = useWatch({ control: form.control, name: 'repeatUnit' });
+  // Done switches a one-off reminder off. Given a new date, it is wanted again.
+  const switchOn = () => form.setValue('enabled', true, { shouldDirty: true });
 
   async function save(fields: ReminderFields) {
     await saveReminder({ ...fields, id, petId: pet.id });
@@ -60,8 +62,9 @@ export function ReminderEditor({ pet, id, saved }: EditorProps<Reminder>) {
         name="date"
         label={t('reminders.editor.dueDate')}
         hint={entry && t('reminders.editor.vetsDate')}
+        onChosen={switchOn}
       />
-      <DateField name="time" mode="time" label={t('reminders.editor.time')} />
+      <DateField name="time" mode="time" label={t('reminders.editor.time')} onChosen={switchOn} />
       <ChoiceField
         name="repeatUnit"
         control="picker"

@@ -47,6 +47,14 @@ test('acceptance check 8: a reminder due in 2 minutes notifies, and a tap opens 
   expect(screen.getByRole('heading', { name: 'Rex' })).toBeOnTheScreen();
 });
 
+test('a reminder that was done and is given a new date is switched on again', async () => {
+  await install({ pets, reminders: [{ ...reminders[0], enabled: false, lastDoneAt: NOW }] });
+  await launch('/pet/rex/reminder?recordId=reminder');
+  await turnWheel('Due date', at('2027-06-01 12:00'));
+  await press('Save');
+  expect([...system.scheduled.keys()]).toEqual([`reminder@${at('2027-06-01 18:00')}`]);
+});
+
 test('a tap that starts the app opens the pet, with Today behind it, and only once', async () => {
   await install({ pets });
   system.tap(notificationFor('rex'));
