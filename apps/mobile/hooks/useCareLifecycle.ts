@@ -10,7 +10,7 @@ import { resumeDraft } from '@/store/formDraft';
 import { onNotificationTap, rescheduleNotifications } from '@/store/notifications';
 
 function openPet(petId: string) {
-  if (find('pets', petId)) router.push(petRoutes.profile(petId));
+  if (find('pets', petId)) router.navigate(petRoutes.profile(petId));
   else showToast(i18n.t('pets.missing.pet'), { tone: 'error' });
 }
 

@@ -5,7 +5,10 @@ const under = (petId: string, page: string, params: Params = {}) => ({
   params,
 });
 
-/** Editors take `recordId` to edit a record, and otherwise start a new one. */
+/**
+ * Editors take `recordId` to edit a record, and otherwise start a new one. Open these with
+ * `router.navigate`: with `push`, a double tap leaves a stale editor beneath the one that is saved.
+ */
 export const petRoutes = {
   editor: (params: Params = {}) => ({ pathname: '/pet/edit', params }),
   profile: (petId: string) => `/pet/${petId}`,

@@ -21,7 +21,7 @@ export default function PetsScreen() {
     );
   }
 
-  const add = () => router.push(petRoutes.editor());
+  const add = () => router.navigate(petRoutes.editor());
   return (
     <Screen
       layout="fixed"

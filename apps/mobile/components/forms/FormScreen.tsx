@@ -14,6 +14,8 @@ import { Screen } from '@/components/ui/Screen';
 import { useSheet } from '@/hooks/useSheet';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 
+import { SaveGate } from './saveGate';
+
 /** Where to go once the work is stored. Left out, the form goes back. */
 type Exit = (() => void) | undefined;
 
@@ -43,6 +45,7 @@ export function FormScreen<Values extends FieldValues, Fields>(
   const navigation = useNavigation();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const [failed, setFailed] = useState(false);
+  const [waiting, setWaiting] = useState(false);
   const [finished, setFinished] = useState<{ exit: () => void }>();
   const discarding = useSheet<NavigationAction>();
   const deleting = useSheet();
@@ -70,7 +73,7 @@ export function FormScreen<Values extends FieldValues, Fields>(
       {failed && <Notice tone="danger" message={t('common.saveFailed')} />}
       <Button
         label={t('common.save')}
-        busy={isSubmitting}
+        busy={isSubmitting || waiting}
         disabled={finished !== undefined}
         onPress={() => void form.handleSubmit((fields) => store(() => onSave(fields)))()}
       />
@@ -80,7 +83,7 @@ export function FormScreen<Values extends FieldValues, Fields>(
   return (
     <FormProvider {...form}>
       <Screen back title={title} subtitle={subtitle} layout="form" footer={footer}>
-        {children}
+        <SaveGate value={setWaiting}>{children}</SaveGate>
         {deletion && (
           <Button
             label={deletion.label}

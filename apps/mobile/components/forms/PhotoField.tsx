@@ -11,6 +11,8 @@ import { usePhotoField } from '@/hooks/usePhotoField';
 import { useStoredPhoto } from '@/hooks/useStoredPhoto';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 
+import { useDelaySave } from './saveGate';
+
 const SIDE = 108;
 
 export function PhotoField({ fallback }: { fallback: ArtName }) {
@@ -19,6 +21,7 @@ export function PhotoField({ fallback }: { fallback: ArtName }) {
   const { colors } = useTheme();
   const { name, choose, clear, preparing, problem } = usePhotoField();
   const uri = useStoredPhoto(name);
+  useDelaySave(preparing);
 
   return (
     <>

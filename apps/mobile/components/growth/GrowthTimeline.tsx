@@ -21,7 +21,10 @@ export function GrowthTimeline({ pet }: { pet: Pet }) {
         <MomentCard moment={moment} last={index === moments.length - 1} />
       )}
       perScreen={4}
-      add={{ label: t('growth.add'), onPress: () => router.push(petRoutes.momentEditor(pet.id)) }}
+      add={{
+        label: t('growth.add'),
+        onPress: () => router.navigate(petRoutes.momentEditor(pet.id)),
+      }}
       empty={{ art: 'photos', title: t('growth.empty.title'), message: t('growth.empty.message') }}
       notice={<Notice message={t('growth.galleryAdvice')} />}
     />

@@ -39,7 +39,7 @@ export const MomentCard = memo(function MomentCard({ moment, last }: MomentCardP
         {!last && <View style={styles.line} />}
       </View>
       <Card flush style={[styles.card, milestone && styles.milestone]}>
-        <Touchable onPress={() => router.push(petRoutes.momentEditor(petId, { recordId: id }))}>
+        <Touchable onPress={() => router.navigate(petRoutes.momentEditor(petId, { recordId: id }))}>
           <Row
             title={text.date(date)}
             subtitle={milestone ? t('growth.milestone') : undefined}

@@ -19,7 +19,7 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: HealthEntry }
   const styles = useStyles();
   const text = useCareText();
   const typeName = t(`health.types.${entry.type}`);
-  const edit = () => router.push(petRoutes.entryEditor(entry.petId, { recordId: entry.id }));
+  const edit = () => router.navigate(petRoutes.entryEditor(entry.petId, { recordId: entry.id }));
 
   return (
     <Touchable onPress={edit}>

@@ -22,7 +22,10 @@ export function HealthLog({ pet }: { pet: Pet }) {
       records={useEntries(pet.id)}
       renderRecord={(entry) => <EntryRow entry={entry} />}
       perScreen={9}
-      add={{ label: t('health.add'), onPress: () => router.push(petRoutes.entryEditor(pet.id)) }}
+      add={{
+        label: t('health.add'),
+        onPress: () => router.navigate(petRoutes.entryEditor(pet.id)),
+      }}
       empty={{
         art: pet.species,
         title: t('health.empty.title'),

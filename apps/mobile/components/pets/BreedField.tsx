@@ -1,4 +1,4 @@
-import { getBreed, searchBreeds, type Species } from '@petbreed/catalog';
+import { getBreed, matchBreed, searchBreeds, type Species } from '@petbreed/catalog';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,16 +6,36 @@ import { Field, useField } from '@/components/forms/Field';
 import { PickerControl } from '@/components/forms/PickerControl';
 import { SearchField } from '@/components/ui/SearchField';
 
+function breedNamedBy(text: string, species: Species) {
+  const matches = searchBreeds(text, species);
+  return matches.length === 1 ? matches[0] : matchBreed(species, text);
+}
+
 /** The picker has no search of its own, so a field above it shortens its list. */
 export function BreedField({ species }: { species: Species }) {
   const { t } = useTranslation();
   const { value, onChange } = useField('breedId');
   const [filter, setFilter] = useState('');
+  const [untyped, setUntyped] = useState(value);
+
+  // Someone who types "Beagle" and saves means a Beagle. Text that names no breed undoes that.
+  function search(text: string) {
+    const fallback = filter === '' ? value : untyped;
+    setFilter(text);
+    setUntyped(fallback);
+    if (text !== '') onChange(breedNamedBy(text, species)?.id ?? fallback);
+  }
+
+  function choose(breedId: string) {
+    setUntyped(breedId);
+    onChange(breedId);
+  }
 
   const matches = searchBreeds(filter, species);
   const chosen = getBreed(value);
   // The chosen breed stays listed whatever the filter, or the picker would show a different one.
-  const listed = chosen && !matches.includes(chosen) ? [chosen, ...matches] : matches;
+  const settled = chosen !== undefined && matches.includes(chosen);
+  const listed = chosen && !settled ? [chosen, ...matches] : matches;
   const options = [
     { value: '', label: t('pets.mixed') },
     ...listed.map(({ id, name }) => ({ value: id, label: name })),
@@ -26,15 +46,15 @@ export function BreedField({ species }: { species: Species }) {
       : t('pets.editor.noBreedsMatch');
 
   return (
-    <Field label={t('pets.editor.breed')} hint={filter.trim() ? found : undefined}>
-      <SearchField label={t('pets.editor.filterBreeds')} value={filter} onChange={setFilter} />
+    <Field label={t('pets.editor.breed')} hint={filter.trim() && !settled ? found : undefined}>
+      <SearchField label={t('pets.editor.filterBreeds')} value={filter} onChange={search} />
       <PickerControl
         // A native picker holds its selection by position, so a new list gets a new picker.
         key={filter}
         label={t('pets.editor.breed')}
         options={options}
         value={value}
-        onChange={onChange}
+        onChange={choose}
       />
     </Field>
   );

@@ -8,7 +8,7 @@ export function NoPets({ title, message }: { title: string; message: string }) {
   const { t } = useTranslation();
   const action = {
     label: t('pets.addFirst'),
-    onPress: () => router.push(petRoutes.editor()),
+    onPress: () => router.navigate(petRoutes.editor()),
   };
   return <EmptyState art="pair" title={title} message={message} action={action} />;
 }

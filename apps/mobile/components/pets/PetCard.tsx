@@ -18,7 +18,7 @@ export const PetCard = memo(function PetCard({ pet, today }: { pet: Pet; today: 
   const styles = useStyles();
   const text = useCareText();
   return (
-    <Touchable onPress={() => router.push(petRoutes.profile(pet.id))} style={styles.fill}>
+    <Touchable onPress={() => router.navigate(petRoutes.profile(pet.id))} style={styles.fill}>
       <Card flush style={styles.fill}>
         <PetPhoto pet={pet} artSize={96} style={styles.photo} />
         <View style={styles.texts}>

@@ -18,7 +18,7 @@ export function PetProfile({ pet }: { pet: Pet }) {
   const text = useCareText();
   const entries = useEntries(pet.id);
   const weighings = entries.filter(isWeighing).reverse();
-  const edit = () => router.push(petRoutes.editor({ recordId: pet.id }));
+  const edit = () => router.navigate(petRoutes.editor({ recordId: pet.id }));
 
   return (
     <Screen

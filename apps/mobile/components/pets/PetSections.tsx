@@ -26,7 +26,7 @@ export function PetSections({ petId, lastEntry }: { petId: string; lastEntry?: H
         subtitle={
           lastEntry ? dotted(lastEntry.title, text.date(lastEntry.date)) : t('health.empty.title')
         }
-        onPress={() => router.push(petRoutes.healthLog(petId))}
+        onPress={() => router.navigate(petRoutes.healthLog(petId))}
       />
       <Divider />
       <Row
@@ -34,14 +34,14 @@ export function PetSections({ petId, lastEntry }: { petId: string; lastEntry?: H
         title={t('reminders.title')}
         subtitle={next ? `${next.title}\n${text.due(next, now)}` : t('reminders.noneOn')}
         subtitleColor={next && isOverdue(next, now) ? 'danger' : 'quiet'}
-        onPress={() => router.push(petRoutes.reminders(petId))}
+        onPress={() => router.navigate(petRoutes.reminders(petId))}
       />
       <Divider />
       <Row
         icon="images-outline"
         title={t('growth.title')}
         subtitle={moments > 0 ? t('growth.count', { count: moments }) : t('growth.empty.title')}
-        onPress={() => router.push(petRoutes.growth(petId))}
+        onPress={() => router.navigate(petRoutes.growth(petId))}
       />
     </Card>
   );

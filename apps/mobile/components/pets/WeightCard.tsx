@@ -16,7 +16,7 @@ import { WeightChart } from './WeightChart';
 export function WeightCard({ petId, weighings }: { petId: string; weighings: Weighing[] }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const addWeight = () => router.push(petRoutes.entryEditor(petId, { type: 'weight' }));
+  const addWeight = () => router.navigate(petRoutes.entryEditor(petId, { type: 'weight' }));
   return (
     <Card flush>
       <Row

@@ -18,7 +18,7 @@ export function ReminderList({ pet }: { pet: Pet }) {
   const status = useNotificationStatus()?.status;
   // The system's question comes with the first reminder, so there is nothing to explain before it.
   const quiet = status === 'granted' || (status === 'askable' && reminders.length === 0);
-  const add = () => router.push(petRoutes.reminderEditor(pet.id));
+  const add = () => router.navigate(petRoutes.reminderEditor(pet.id));
 
   return (
     <RecordList

@@ -34,7 +34,7 @@ export const ReminderRow = memo(function ReminderRow(props: { reminder: Reminder
         subtitle={lines.filter(Boolean).join('\n')}
         subtitleColor={isOverdue(reminder, now) ? 'danger' : 'quiet'}
         trailing={false}
-        onPress={() => router.push(petRoutes.reminderEditor(petId, { recordId: id }))}
+        onPress={() => router.navigate(petRoutes.reminderEditor(petId, { recordId: id }))}
         style={styles.row}
       />
       <Toggle

@@ -49,7 +49,7 @@ export function ReminderSheet({ sheet, now }: ReminderSheetProps) {
       <Button
         label={t('today.sheet.openPet')}
         variant="plain"
-        onPress={() => sheet.close(() => router.push(petRoutes.profile(pet.id)))}
+        onPress={() => sheet.close(() => router.navigate(petRoutes.profile(pet.id)))}
       />
     </Sheet>
   );

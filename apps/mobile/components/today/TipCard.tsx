@@ -35,7 +35,7 @@ export const TipCard = memo(function TipCard({ pet, today }: { pet: Pet; today: 
         leading={<PetAvatar pet={pet} size={44} />}
         title={pet.name}
         subtitle={dotted(text.breed(pet), text.age(pet, today))}
-        onPress={() => router.push(petRoutes.profile(pet.id))}
+        onPress={() => router.navigate(petRoutes.profile(pet.id))}
       />
       <Divider />
       <View style={styles.tips}>

@@ -1,13 +1,25 @@
-import { install, launch, press, systemNotifications as system } from './phone';
+import {
+  install,
+  launch,
+  press,
+  systemNotifications as system,
+  temporaryPhoto,
+  wait,
+} from './phone';
 
+import * as ImagePicker from 'expo-image-picker';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { resizePhoto } from '@/lib/photoPicker/resize';
 import { photoStore } from '@/lib/photoStore';
 import { dailyTips } from '@/lib/rules/dailyTips';
 import { saveEntry } from '@/store/entries';
 import { services } from '@/store/services';
 
 import { aMoment, anEntry, aPet, aReminder, at, aWeighing } from '../../support/records';
+
+jest.mock('expo-image-picker');
+jest.mock('@/lib/photoPicker/resize');
 
 const stored = async () => (await services.repository.load()).records;
 
@@ -57,9 +69,52 @@ test('on iOS the breed is chosen on a wheel that the filter shortens', async () 
     'Mixed/Unknown',
     'Basset Hound',
   ]);
+  fireEvent(wheel, 'change', { nativeEvent: { newValue: '', newIndex: 0 } });
+  expect(screen.getByText('1 breed matches. Choose it in the list.')).toBeOnTheScreen();
   fireEvent(wheel, 'change', { nativeEvent: { newValue: 'basset-hound', newIndex: 1 } });
   await press('Save');
   expect((await stored()).pets).toMatchObject([{ name: 'Rex', breedId: 'basset-hound' }]);
+});
+
+test.each([
+  [['beag'], 'beagle'],
+  [['beag', ''], 'beagle'],
+  [['beag', 'beaglier'], 'pug'],
+  [['terrier'], 'pug'],
+])('typing %j in the filter of a Pug saves it as a %s', async (texts, breedId) => {
+  await install({ pets: [aPet({ breedId: 'pug' })] });
+  await launch('/pet/edit?recordId=rex');
+  for (const text of texts) fireEvent.changeText(screen.getByLabelText('Filter the list'), text);
+  await press('Save');
+  expect((await stored()).pets).toMatchObject([{ breedId }]);
+});
+
+test('a double tap opens one editor', async () => {
+  await install({ pets: [aPet()] });
+  await launch('/pet/rex');
+  const edit = screen.getByRole('button', { name: 'Edit pet' });
+  fireEvent.press(edit);
+  fireEvent.press(edit);
+  await press('Save');
+  expect(screen).toHavePathname('/pet/rex');
+});
+
+test('Save waits for a photo that is still being prepared', async () => {
+  const picker = jest.mocked(ImagePicker);
+  picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true } as any);
+  picker.launchCameraAsync.mockResolvedValue({ assets: [{ uri: 'content://1' }] } as any);
+  let finishResizing!: (uri: string) => void;
+  jest.mocked(resizePhoto).mockReturnValue(new Promise((resolve) => (finishResizing = resolve)));
+  await install({ pets: [aPet()] });
+  await launch('/pet/edit?recordId=rex');
+  await press('Take photo');
+  await press('Save');
+  expect(screen).toHavePathname('/pet/edit');
+
+  finishResizing(temporaryPhoto('resized.jpg').uri);
+  await wait(100);
+  await press('Save');
+  expect(await photoStore.list()).toEqual([(await stored()).pets[0].photoUri]);
 });
 
 test('a mixed dog’s tips on Today follow its latest weight', async () => {
