@@ -1,7 +1,7 @@
-import { scoresOf, type Linear } from '@petbreed/server/recognition/linear';
+import type { Linear } from '@petbreed/server/recognition/linear';
 import { concatenate, dot, scale } from '@petbreed/server/recognition/vectors';
 import { POPULAR_DOGS } from '../evaluate/popular-dogs';
-import { allowedClasses, breedIndex, BREEDS, CLASS_COUNT } from './classes';
+import { allowedClasses, BREEDS, CLASS_COUNT } from './classes';
 import { fitDiscriminant } from './discriminant';
 import type { EmbeddedPhoto } from './embed-photos';
 import { at, meanRow, plus, type Matrix } from './matrix';
@@ -10,17 +10,15 @@ import { refine } from './softmax-regression';
 export type Stage = 'quick' | 'full';
 
 // All chosen on the tune photos.
-const SMALL_ENCODER_WEIGHT = { quick: 1, full: 0.5 };
-const DISCRIMINANT_WEIGHT = { quick: 0.05, full: 0.035 };
-const NAME_WEIGHT = 38;
+const SMALL_ENCODER_WEIGHT = { quick: 1, full: 0.6 };
+const DISCRIMINANT_WEIGHT = { quick: 0.05, full: 0.028 };
+const NAME_WEIGHT = { dog: 28, cat: 42 };
 const PRIOR_WEIGHT = 0.7;
-const BREED_PULL = 0.25;
+const BREED_PULL = 0.2;
 const NONE_PULL = 0.03;
 const NONE_START = 5;
 /** A popular breed is as likely beforehand as one with this many photos, however few it has. */
 const POPULAR_AS_PHOTOS = 25;
-/** A label is dropped when the other photos give it less than this. */
-const CONTRADICTED_BELOW = 0.002;
 
 /** As the server puts them together. */
 export const featuresOf = (
@@ -42,7 +40,7 @@ async function startingPoint(
 
   const rows = discriminant.rows.map((row, i) => {
     const byName = featuresOf(stage, { small: noWeights, large: at(names, i) });
-    return plus(scale(row, DISCRIMINANT_WEIGHT[stage]), byName, NAME_WEIGHT);
+    return plus(scale(row, DISCRIMINANT_WEIGHT[stage]), byName, NAME_WEIGHT[at(BREEDS, i).species]);
   });
   const bias = discriminant.bias.map((value, i) => {
     const floor = POPULAR_DOGS.includes(at(BREEDS, i).name) ? POPULAR_AS_PHOTOS : 0;
@@ -73,14 +71,9 @@ export async function fitScores(
     features: plus(balance(featuresOf(stage, photo)), centre, -1),
   }));
 
-  const draft = await startingPoint(stage, photos, names);
-  const agreed = photos.filter(
-    ({ breed, features }) =>
-      !breed || at(scoresOf(draft, features), breedIndex(breed)) >= CONTRADICTED_BELOW,
-  );
   const { rows, bias } = await refine(
-    await startingPoint(stage, agreed, names),
-    agreed.map((photo) => ({ features: photo.features, classes: allowedClasses(photo) })),
+    await startingPoint(stage, photos, names),
+    photos.map((photo) => ({ features: photo.features, classes: allowedClasses(photo) })),
     (classIndex) => (classIndex < BREEDS.length ? BREED_PULL : NONE_PULL),
   );
   // Balancing and centring move into the weights, so the server passes embeddings as they are.

@@ -10,7 +10,7 @@ import { runTool } from '../command-line';
 import { readLabelledPhotos } from '../photos/labelled-photos';
 import { drawBlankPhotos } from './blank-photos';
 import { openVectorCache } from './cache';
-import { calibrate, chooseQuickThreshold } from './calibrate';
+import { calibrate } from './calibrate';
 import { BREED_NAMES } from './classes';
 import {
   withCropsRestyled,
@@ -62,7 +62,6 @@ await runTool(async () => {
     names: BREED_NAMES,
     locator: storeLinear(await fitLocator(training, encoders, seededRandom('collages'))),
     quick: storeLinear(quick),
-    quickSuffices: chooseQuickThreshold({ quick, full }, tuning),
     full: storeLinear(full),
   };
   await writeFile(HEAD_FILE, `${JSON.stringify(head, null, 2)}\n`);

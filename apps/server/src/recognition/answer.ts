@@ -30,8 +30,13 @@ export function toAnswer(scores: Float32Array, names: BreedNames): IdentifyRespo
   return { species, candidates };
 }
 
-/** The score of the likeliest breed, or of "none". */
-export function sureness(scores: Float32Array, names: BreedNames): number {
-  const breedCount = breedCountOf(names);
-  return Math.max(sum(scores.subarray(breedCount)), ...scores.subarray(0, breedCount));
+/**
+ * How far the small encoder's scores can be trusted alone: its likeliest dog, or "none". Cats do
+ * not count, since it was trained on five kinds of cat and on 118 kinds of dog.
+ */
+export function quickSureness(scores: Float32Array, names: BreedNames): number {
+  return Math.max(
+    sum(scores.subarray(breedCountOf(names))),
+    ...scores.subarray(0, names.dog.length),
+  );
 }

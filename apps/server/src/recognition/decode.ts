@@ -15,8 +15,8 @@ const MAX_PIXELS = 60_000_000;
 const MAX_AVIF_PIXELS = 25_000_000;
 /** Progressive JPEG, interlaced PNG and AVIF decode whole in memory, so large photos take turns. */
 const LARGE_PHOTO_PIXELS = 4_000_000;
-/** Enough for a closer look at an animal that fills a third of the frame. */
-const LONG_EDGE = 640;
+/** What the app sends, so its photos are resized only once, to the model's view. */
+const LONG_EDGE = 1024;
 const READABLE_FORMATS = new Set(['jpeg', 'png', 'webp', 'heif']);
 const ACCEPTED = 'Send a JPEG, PNG, WebP or AVIF photo.';
 

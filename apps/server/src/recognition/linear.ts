@@ -17,9 +17,12 @@ const toBase64 = (values: Int8Array | Float32Array) =>
   Buffer.from(values.buffer, values.byteOffset, values.byteLength).toString('base64');
 const fromBase64 = (text: string) => Uint8Array.from(Buffer.from(text, 'base64')).buffer;
 
+export const logitsOf = ({ rows, bias }: Linear, features: Float32Array) =>
+  Float32Array.from(rows, (row, index) => dot(row, features) + (bias[index] ?? 0));
+
 /** Probabilities, which sum to 1. */
-export const scoresOf = ({ rows, bias }: Linear, features: Float32Array) =>
-  softmax(Float32Array.from(rows, (row, index) => dot(row, features) + (bias[index] ?? 0)));
+export const scoresOf = (linear: Linear, features: Float32Array) =>
+  softmax(logitsOf(linear, features));
 
 export function storeLinear({ rows, bias }: Linear): StoredLinear {
   const scales = Float32Array.from(rows, (row) => Math.max(1e-12, ...row.map(Math.abs)) / 127);

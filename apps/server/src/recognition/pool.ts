@@ -27,10 +27,23 @@ export interface WorkerSettings {
 
 /** Each worker holds its own copy of the weights, so their number is capped. */
 const MAX_WORKERS = 8;
-const MAX_THREADS_PER_WORKER = 4;
+const MAX_THREADS = 4;
 const DEFAULT_MAX_QUEUE = 64;
 
 const WARM_UP_PICTURE: Picture = { pixels: new Uint8Array(3), width: 1, height: 1 };
+
+/** Piscina replaces the worker if it dies. */
+function startWorker(file: URL, workerData: WorkerSettings) {
+  const worker = new Piscina<Picture, IdentifyResponse>({
+    filename: file.href,
+    minThreads: 1,
+    maxThreads: 1,
+    workerData,
+  });
+  // A death while idle is an event, which would throw if nobody listened.
+  worker.on('error', (error: Error) => process.emitWarning(error));
+  return worker;
+}
 
 /** Resolves once every worker has run the model. */
 export async function startRecognition({
@@ -41,21 +54,24 @@ export async function startRecognition({
 }: RecognitionOptions): Promise<Recognition> {
   // A worker has only a copy of the environment, which native code does not see.
   turnTelemetryOff();
-  // A worker for each core gives the throughput; threads within it let a lone photo use idle cores.
-  const workers = Math.min(cores, MAX_WORKERS);
-  const workerData: WorkerSettings = { modelDir, threads: Math.min(cores, MAX_THREADS_PER_WORKER) };
-  const pool = new Piscina<Picture, IdentifyResponse>({
-    filename: workerFile.href,
-    minThreads: workers,
-    maxThreads: workers,
-    workerData,
-  });
-  // Piscina replaces a worker that dies while idle, but throws unless someone listens.
-  pool.on('error', (error: Error) => process.emitWarning(error));
-  await Promise.all(Array.from({ length: workers }, () => pool.run(WARM_UP_PICTURE)));
+  // Threads within a worker answer a lone photo sooner, but cost a quarter more work. So one
+  // worker has them and goes first, and the others each keep to a core.
+  const workerCount = Math.min(cores, MAX_WORKERS);
+  const workers = Array.from({ length: workerCount }, (_, index) =>
+    startWorker(workerFile, { modelDir, threads: index === 0 ? Math.min(cores, MAX_THREADS) : 1 }),
+  );
+  await Promise.all(workers.map((worker) => worker.run(WARM_UP_PICTURE)));
+
+  const idle = new Set(workers);
+  async function runOnIdleWorker(picture: Picture) {
+    const worker = workers.find((each) => idle.has(each));
+    if (!worker) throw new Error('The queue let more photos through than there are workers.');
+    idle.delete(worker);
+    return worker.run(picture).finally(() => idle.add(worker));
+  }
 
   // The queue is ours: given a signal, Piscina would stop a busy worker, which crashes the process.
-  const queue = pLimit(workers);
+  const queue = pLimit(workerCount);
   const inHand = new Set<Promise<unknown>>();
 
   async function recognise(photo: Uint8Array, signal: AbortSignal) {
@@ -65,7 +81,7 @@ export async function startRecognition({
     }
     return queue(async () => {
       signal.throwIfAborted();
-      return pool.run(await decodePhoto(photo, header));
+      return runOnIdleWorker(await decodePhoto(photo, header));
     });
   }
 
@@ -77,7 +93,7 @@ export async function startRecognition({
     },
     async close() {
       await Promise.allSettled(inHand);
-      await pool.close();
+      await Promise.all(workers.map((worker) => worker.close()));
     },
   };
 }

@@ -1,5 +1,5 @@
 import type { IdentifyResponse } from '@petbreed/contract';
-import { sureness, toAnswer, type BreedNames } from './answer';
+import { quickSureness, toAnswer, type BreedNames } from './answer';
 import type { Picture } from './decode';
 import type { Encoders } from './encoders/open';
 import { loadLinear, scoresOf, type StoredLinear } from './linear';
@@ -14,11 +14,12 @@ export interface Head {
   locator: StoredLinear;
   /** Scores the small encoder's embedding. */
   quick: StoredLinear;
-  /** The quick answer stands when it is at least this sure. */
-  quickSuffices: number;
   /** Scores both encoders' embeddings. */
   full: StoredLinear;
 }
+
+/** From this sureness, the large encoder made no more tune photos right. */
+const QUICK_SUFFICES = 0.9;
 
 /** A small model finds the animal and answers the easy photos; a large one joins in for the rest. */
 export function createRecogniser(encoders: Encoders, head: Head) {
@@ -39,7 +40,7 @@ export function createRecogniser(encoders: Encoders, head: Head) {
   return async (picture: Picture): Promise<IdentifyResponse> => {
     const { view, embedding } = await lookAtAnimal(picture);
     const quickScores = scoresOf(quick, embedding);
-    if (sureness(quickScores, head.names) >= head.quickSuffices) {
+    if (quickSureness(quickScores, head.names) >= QUICK_SUFFICES) {
       return toAnswer(quickScores, head.names);
     }
     const features = concatenate([embedding, await encoders.large(view)]);
