@@ -1,5 +1,5 @@
 import { breeds } from '@petbreed/catalog';
-import { IMAGENET_BREEDS } from '../bench/imagenet-breeds';
+import { IMAGENET_BREEDS } from '@petbreed/server/recognition/imagenet-breeds';
 import { table } from '../command-line';
 import type { LabelledPhoto } from '../photos/labelled-photos';
 import {

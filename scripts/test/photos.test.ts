@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { breeds } from '@petbreed/catalog';
 import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
-import { IMAGENET_BREEDS } from '../bench/imagenet-breeds';
+import { IMAGENET_BREEDS } from '@petbreed/server/recognition/imagenet-breeds';
 import { POPULAR_DOGS } from '../evaluate/popular-dogs';
 import { readLabelledPhotos, spreadSample } from '../photos/labelled-photos';
 

@@ -4,6 +4,7 @@ import type { Picture } from './decode';
 import type { Encoders } from './encoders/open';
 import { loadLinear, scoresOf, type StoredLinear } from './linear';
 import { closerRegion } from './locate';
+import { createReferee } from './referee';
 import { concatenate } from './vectors';
 import { viewOf } from './view';
 
@@ -21,11 +22,15 @@ export interface Head {
 /** From this sureness, the large encoder made no more tune photos right. */
 const QUICK_SUFFICES = 0.9;
 
-/** A small model finds the animal and answers the easy photos; a large one joins in for the rest. */
+/**
+ * A small model finds the animal and answers the easy photos. A large one joins in for the rest,
+ * and a third settles close calls between dogs.
+ */
 export function createRecogniser(encoders: Encoders, head: Head) {
   const locator = loadLinear(head.locator);
   const quick = loadLinear(head.quick);
   const full = loadLinear(head.full);
+  const referee = createReferee(head.names.dog);
 
   async function lookAtAnimal(picture: Picture) {
     const frame = await viewOf(picture);
@@ -44,6 +49,8 @@ export function createRecogniser(encoders: Encoders, head: Head) {
       return toAnswer(quickScores, head.names);
     }
     const features = concatenate([embedding, await encoders.large(view)]);
-    return toAnswer(scoresOf(full, features), head.names);
+    const scores = scoresOf(full, features);
+    if (!referee.isNeeded(scores)) return toAnswer(scores, head.names);
+    return toAnswer(referee.settle(scores, await encoders.referee(view)), head.names);
   };
 }

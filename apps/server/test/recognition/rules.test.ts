@@ -6,7 +6,8 @@ import { toAnswer } from '../../src/recognition/answer';
 import head from '../../src/recognition/head.json';
 import { loadLinear, storeLinear } from '../../src/recognition/linear';
 import { closerRegion } from '../../src/recognition/locate';
-import { softmax } from '../../src/recognition/vectors';
+import { createReferee } from '../../src/recognition/referee';
+import { softmax, sum } from '../../src/recognition/vectors';
 
 fc.configureGlobal({ seed: 20270106 });
 const floats = (length: number, min: number, max: number) =>
@@ -42,6 +43,33 @@ describe('an answer', () => {
 
   test('finds a pet when a cat and a dog share the score', () => {
     expect(toAnswer(Float32Array.of(0.3, 0, 0, 0, 0.32, 0, 0.38, 0), names).species).toBe('cat');
+  });
+});
+
+describe('the referee', () => {
+  const referee = createReferee(['Collie', 'Labradoodle', 'Border Collie']);
+  const BORDER_COLLIE_CLASS = 232;
+
+  test('is asked only about close calls among breeds that it knows', () => {
+    expect(referee.isNeeded(Float32Array.of(0.5, 0.05, 0.45, 0))).toBe(true);
+    expect(referee.isNeeded(Float32Array.of(0.9, 0.05, 0.05, 0))).toBe(false);
+    expect(referee.isNeeded(Float32Array.of(0.5, 0.45, 0.05, 0))).toBe(false);
+  });
+
+  test('can overturn a close call', () => {
+    const opinion = new Float32Array(1000).fill(1e-4).with(BORDER_COLLIE_CLASS, 0.9);
+    expect(referee.settle(Float32Array.of(0.5, 0.05, 0.45, 0), opinion)[2]).toBeGreaterThan(0.9);
+  });
+
+  test('leaves the other scores, and the total, as they were', () => {
+    fc.assert(
+      fc.property(floats(4, -30, 30), floats(1000, -80, 80), (ours, theirs) => {
+        const scores = softmax(ours);
+        const settled = referee.settle(scores, softmax(theirs));
+        expect([settled[1], settled[3]]).toEqual([scores[1], scores[3]]);
+        expect(sum(settled)).toBeCloseTo(1, 4);
+      }),
+    );
   });
 });
 

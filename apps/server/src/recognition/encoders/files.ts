@@ -1,6 +1,7 @@
 import type { HubFile } from '../download';
 import { openSafetensors } from '../onnx/safetensors';
 import { buildSiglip } from './siglip';
+import { buildVitBase } from './vit-base';
 import { buildVitSmall } from './vit-small';
 
 export interface Encoder {
@@ -44,5 +45,17 @@ export const ENCODERS = {
       buildSiglip(openSafetensors(path, SIGLIP_IMAGE_TOWER_START - SIGLIP_HEADER_END)),
     fileName: 'siglip2-base-int8.onnx',
     sha256: '87ba7eb16efe9d50bfed88c32515133b8dda130e9a76241a200f7b72e2fe8109',
+  },
+  referee: {
+    checkpoint: {
+      repository: 'google/vit-base-patch16-224',
+      revision: '3f49326eb077187dfe1c2a2bb15fbd74e6ab91e3',
+      name: 'model.safetensors',
+      ranges: [[0, 346_293_852]],
+      sha256: '1cea07110a4a47edc51420b2dda6f3b8b58e7256e8f44b4ea6aa9696162ccb5d',
+    },
+    convert: (path) => buildVitBase(openSafetensors(path), 'int8'),
+    fileName: 'vit-base-int8.onnx',
+    sha256: '5567943e2513a535157df3ea43e74fed1b65de8883171303c749f402c01b5a03',
   },
 } satisfies Record<string, Encoder>;

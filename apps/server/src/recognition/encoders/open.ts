@@ -4,10 +4,11 @@ import { PATCH_GRID, VIEW_SHAPE } from '../onnx/transformer';
 import { splitRows, unit } from '../vectors';
 import { ENCODERS } from './files';
 
-/** Each encoder takes a view, and gives vectors of length 1. */
+/** Each takes a view. The referee gives ImageNet's probabilities; the others, vectors of length 1. */
 export async function openEncoders(modelDir: string, threads?: number) {
   const small = await openModel(join(modelDir, ENCODERS.small.fileName), threads);
   const large = await openModel(join(modelDir, ENCODERS.large.fileName), threads);
+  const referee = await openModel(join(modelDir, ENCODERS.referee.fileName), threads);
   const inputsOf = (view: Uint8Array) => ({ pixels: { data: view, shape: VIEW_SHAPE } });
   return {
     async small(view: Uint8Array) {
@@ -18,6 +19,7 @@ export async function openEncoders(modelDir: string, threads?: number) {
       };
     },
     large: async (view: Uint8Array) => unit((await large(inputsOf(view)))('embedding')),
+    referee: async (view: Uint8Array) => (await referee(inputsOf(view)))('probabilities'),
   };
 }
 

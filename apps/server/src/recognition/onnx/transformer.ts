@@ -18,11 +18,13 @@ export interface BlockWeights {
   contract: Affine;
 }
 
+export type Precision = 'float32' | 'int8';
+
 interface TransformerOptions {
   heads: number;
   normEpsilon: number;
   geluApproximation: 'tanh' | 'none';
-  precision: 'float32' | 'int8';
+  precision: Precision;
 }
 
 /** The layers of a pre-norm transformer, added to a graph. Tokens are [batch, token, feature]. */
