@@ -36,6 +36,8 @@ export async function startAppAndServer(serverEntry, expoArgs) {
   const HOST = process.env.HOST || '0.0.0.0';
   const PORT = process.env.PORT || '8787';
   const LOG_LEVEL = process.env.LOG_LEVEL || 'warn';
+  // Each core's worker takes 400 MB, and one person sends one photo at a time.
+  const CORES = process.env.CORES || '2';
   await checkPortIsFree(HOST, Number(PORT));
 
   /** @type {ChildProcess[]} */
@@ -57,7 +59,7 @@ export async function startAppAndServer(serverEntry, expoArgs) {
   };
 
   const server = fork(serverEntry, {
-    env: { ...process.env, HOST, PORT, LOG_LEVEL },
+    env: { ...process.env, HOST, PORT, LOG_LEVEL, CORES },
     stdio: ['ignore', 'inherit', 'inherit', 'ipc'],
   });
   const serverFailed = supervise(server);
