@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Bullet } from '@/components/ui/Bullet';
 import { Card } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/Row';
-import { TagList } from '@/components/ui/Tag';
+import { PillTags } from '@/components/ui/Tag';
 import { useBreedFacts } from '@/hooks/useBreedFacts';
 
 import { ArticleText, EnglishOnlyNote } from './ArticleText';
@@ -22,7 +22,7 @@ export function BreedArticle({ breed }: { breed: Breed }) {
         <ArticleText>{breed.traits}</ArticleText>
       </Card>
       <Card icon="heart-outline" title={t('breed.temperament')}>
-        <TagList labels={breed.temperament} />
+        <PillTags labels={breed.temperament} />
         <AppText color="quiet">{t('breed.individualsDiffer')}</AppText>
       </Card>
       <Card icon="resize-outline" title={t('breed.typicalAdult')}>

@@ -7,7 +7,7 @@ import { openBreed } from '@/lib/navigation';
 import { AppText } from '@/components/ui/AppText';
 import { Card, Divider } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
-import { TagList } from '@/components/ui/Tag';
+import { PillTags } from '@/components/ui/Tag';
 import { useBreedFacts } from '@/hooks/useBreedFacts';
 import { themedStyles } from '@/hooks/useTheme';
 
@@ -37,7 +37,7 @@ export function AtAGlance({ breed }: { breed: Breed }) {
             </View>
           ))}
         </View>
-        <TagList labels={breed.temperament} />
+        <PillTags labels={breed.temperament} />
         <EnglishOnlyNote />
       </View>
     </Card>

@@ -23,7 +23,7 @@ export function Tag({ label, icon, tone = 'accent' }: TagProps) {
   );
 }
 
-export function TagList({ labels }: { labels: readonly string[] }) {
+export function PillTags({ labels }: { labels: readonly string[] }) {
   const styles = useStyles();
   return (
     <View style={styles.list}>
