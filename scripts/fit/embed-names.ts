@@ -25,7 +25,7 @@ const TOKENIZER: HubFile = {
   sha256: 'cb9140fae3ac5122c972d37adf83e1248471a38147ad76f8215c8872c6fd8322',
 };
 
-export const promptsFor = ({ name, species }: { name: string; species: string }) => [
+const promptsFor = ({ name, species }: { name: string; species: string }) => [
   `a photo of a ${name}, a type of ${species}.`,
   name,
   `${name} ${species}`,

@@ -19,7 +19,7 @@ export interface Head {
   full: StoredLinear;
 }
 
-/** From this sureness, the large encoder made no more tune photos right. */
+/** From this sureness, the large encoder changed almost no answer on the tune photos. */
 const QUICK_SUFFICES = 0.9;
 
 /**
