@@ -6,10 +6,10 @@ import { backToIdentify } from '@/lib/navigation';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { useContentStyle } from '@/hooks/useContentStyle';
-import { useHistory } from '@/hooks/useHistory';
-import { useTheme } from '@/hooks/useTheme';
-import type { Identification } from '@/lib/rules/records';
+import { useContentStyle } from '@/hooks/layout/useContentStyle';
+import { useHistory } from '@/hooks/identify/useHistory';
+import { useTheme } from '@/hooks/layout/useTheme';
+import type { Identification } from '@/lib/storedFormat';
 
 const renderRecord: ListRenderItem<Identification> = ({ item }) => <HistoryRow record={item} />;
 

@@ -5,7 +5,7 @@ import { Disclaimer } from '@/components/disclaimer/Disclaimer';
 import { ResultView } from '@/components/result/ResultView';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { useResult } from '@/hooks/useResult';
+import { useResult } from '@/hooks/identify/useResult';
 import { backToIdentify } from '@/lib/navigation';
 
 export default function ResultScreen() {

@@ -7,7 +7,7 @@ import {
   type Collection,
   type RecordOf,
   type Records,
-} from '@/lib/rules/records';
+} from '@/lib/storedFormat';
 
 import { services } from './services';
 

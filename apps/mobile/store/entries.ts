@@ -1,5 +1,5 @@
 import type { EntryFields } from '@/lib/rules/forms/entryForm';
-import type { HealthEntry } from '@/lib/rules/records';
+import type { HealthEntry } from '@/lib/storedFormat';
 
 import { find, inTurn, put, remove } from './appStore';
 import { requirePet } from './pets';

@@ -1,5 +1,5 @@
 import { sweepTemporaries } from '@/lib/photoPicker';
-import { noRecords } from '@/lib/rules/records';
+import { noRecords } from '@/lib/storedFormat';
 
 import { all, inTurn, useAppStore } from './appStore';
 import { reconcileNotifications } from './notifications';

@@ -1,5 +1,5 @@
 import { recoverPhoto, type PickOutcome } from '@/lib/photoPicker';
-import { ONLY, type FormDraft } from '@/lib/rules/records';
+import { ONLY, type FormDraft } from '@/lib/storedFormat';
 
 import { bestEffort, find, inTurn, put, remove } from './appStore';
 

@@ -1,7 +1,7 @@
 import { getBreed } from '@petbreed/catalog';
 
 import { newId } from '@/lib/ids';
-import type { Identification } from '@/lib/rules/records';
+import type { Identification } from '@/lib/storedFormat';
 
 import { bestEffort, find, inTurn, put, remove } from './appStore';
 import { settlePendingPhoto } from './pendingPhoto';

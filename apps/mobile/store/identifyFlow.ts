@@ -5,7 +5,7 @@ import { discardTemporary } from '@/lib/photoPicker';
 import { httpRecognizer } from '@/lib/recognizer/httpRecognizer';
 import { RecognitionError } from '@/lib/recognizer/types';
 import { shortlist } from '@/lib/rules/candidates';
-import type { Identification } from '@/lib/rules/records';
+import type { Identification } from '@/lib/storedFormat';
 import { showSaveFailure } from '@/lib/toast';
 
 import { bestEffort } from './appStore';

@@ -1,4 +1,4 @@
-import type { GrowthMoment } from '@/lib/rules/records';
+import type { GrowthMoment } from '@/lib/storedFormat';
 
 import { find, inTurn, put, remove } from './appStore';
 import { requirePet } from './pets';

@@ -1,4 +1,4 @@
-import { ONLY } from '@/lib/rules/records';
+import { ONLY } from '@/lib/storedFormat';
 
 import { find, inTurn, put, remove, useAppStore } from './appStore';
 import { droppingPhoto, withPhotoCopy } from './photos';

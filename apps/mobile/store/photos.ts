@@ -1,6 +1,6 @@
 import { newId } from '@/lib/ids';
 import { claimedPhotos, claimPhoto } from '@/lib/otherTabs';
-import { upsert } from '@/lib/rules/records';
+import { upsert } from '@/lib/storedFormat';
 
 import { all, bestEffort, inTurn, put, remove, useAppStore } from './appStore';
 import { services } from './services';

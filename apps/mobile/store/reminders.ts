@@ -1,5 +1,5 @@
 import type { ReminderFields } from '@/lib/rules/forms/reminderForm';
-import type { Reminder } from '@/lib/rules/records';
+import type { Reminder } from '@/lib/storedFormat';
 import { afterDone, afterSnooze, entryForDone } from '@/lib/rules/reminders';
 
 import { find, inTurn, put, remove } from './appStore';

@@ -1,4 +1,4 @@
-import { ONLY, type Settings } from '@/lib/rules/records';
+import { ONLY, type Settings } from '@/lib/storedFormat';
 
 import { inTurn, put, useAppStore, type AppState } from './appStore';
 

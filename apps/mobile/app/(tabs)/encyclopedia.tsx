@@ -7,7 +7,7 @@ import { BreedList } from '@/components/encyclopedia/BreedList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { SpeciesFilter } from '@/components/ui/SpeciesFilter';
-import { themedStyles } from '@/hooks/useTheme';
+import { themedStyles } from '@/hooks/layout/useTheme';
 
 export default function EncyclopediaScreen() {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { Viewfinder } from '@/components/identify/Viewfinder';
 import { PhotoProblemNotice } from '@/components/photo/PhotoProblemNotice';
 import { AppText } from '@/components/ui/AppText';
 import { Screen } from '@/components/ui/Screen';
-import { useIdentify } from '@/hooks/useIdentify';
+import { useIdentify } from '@/hooks/identify/useIdentify';
 
 export default function IdentifyScreen() {
   const { t } = useTranslation();

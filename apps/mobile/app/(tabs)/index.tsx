@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { NoPets } from '@/components/pets/NoPets';
 import { TodayList } from '@/components/today/TodayList';
 import { Screen } from '@/components/ui/Screen';
-import { useLargeText } from '@/hooks/useLargeText';
-import { useNow } from '@/hooks/useNow';
-import { usePets } from '@/hooks/usePetRecords';
+import { useRoom } from '@/hooks/layout/useRoom';
+import { useNow } from '@/hooks/care/useNow';
+import { usePets } from '@/hooks/care/usePetRecords';
 import { formatDate } from '@/lib/rules/dates';
 
 export default function TodayScreen() {
   const { t, i18n } = useTranslation();
   const now = useNow();
   const pets = usePets();
-  const dateStyle = useLargeText() ? 'date' : 'weekday';
+  const dateStyle = useRoom().largeText ? 'date' : 'weekday';
   return (
     <Screen
       title={t('common.tabs.today')}

@@ -5,7 +5,7 @@ import { NoPets } from '@/components/pets/NoPets';
 import { PetGrid } from '@/components/pets/PetGrid';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { usePets } from '@/hooks/usePetRecords';
+import { usePets } from '@/hooks/care/usePetRecords';
 import { petRoutes } from '@/lib/petRoutes';
 
 export default function PetsScreen() {

@@ -6,7 +6,7 @@ import { Bullet } from '@/components/ui/Bullet';
 import { Card } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/Row';
 import { PillTags } from '@/components/ui/Tag';
-import { useBreedFacts } from '@/hooks/useBreedFacts';
+import { useBreedFacts } from '@/hooks/identify/useBreedFacts';
 
 import { ArticleText, EnglishOnlyNote } from './ArticleText';
 

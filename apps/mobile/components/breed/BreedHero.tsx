@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Art } from '@/components/ui/Art';
-import { themedStyles } from '@/hooks/useTheme';
+import { themedStyles } from '@/hooks/layout/useTheme';
 
 export const BREED_PICTURE_HEIGHT = 132;
 

@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { useNarrowScreen } from '@/hooks/useNarrowScreen';
-import { themedStyles, useTheme } from '@/hooks/useTheme';
+import { useRoom } from '@/hooks/layout/useRoom';
+import { themedStyles, useTheme } from '@/hooks/layout/useTheme';
 
 interface DisclaimerProps {
   /** Narrows the page that it opens, where the species is known. */
@@ -22,7 +22,7 @@ export function Disclaimer({ species, pinned }: DisclaimerProps) {
   const styles = useStyles();
   const { space } = useTheme();
   const { bottom } = useSafeAreaInsets();
-  const narrow = useNarrowScreen();
+  const { narrow } = useRoom();
   return (
     <Touchable
       role="link"

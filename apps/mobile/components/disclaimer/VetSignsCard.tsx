@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Bullet } from '@/components/ui/Bullet';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { themedStyles } from '@/hooks/useTheme';
+import { themedStyles } from '@/hooks/layout/useTheme';
 import { vetSigns, type Urgency } from '@/lib/rules/vetSigns';
 
 const LOOKS = {

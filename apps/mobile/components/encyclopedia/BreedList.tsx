@@ -8,14 +8,14 @@ import { Thumbnail } from '@/components/photo/Thumbnail';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Row';
-import { useContentStyle } from '@/hooks/useContentStyle';
-import { useLargeText } from '@/hooks/useLargeText';
-import { themedStyles } from '@/hooks/useTheme';
+import { useContentStyle } from '@/hooks/layout/useContentStyle';
+import { useRoom } from '@/hooks/layout/useRoom';
+import { themedStyles } from '@/hooks/layout/useTheme';
 
 const BreedRow = memo(function BreedRow({ breed }: { breed: Breed }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const largeText = useLargeText();
+  const { largeText } = useRoom();
   return (
     <Card flush style={styles.card}>
       <Row

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
-import { useToday } from '@/hooks/useNow';
-import { useTheme } from '@/hooks/useTheme';
+import { useToday } from '@/hooks/care/useNow';
+import { useTheme } from '@/hooks/layout/useTheme';
 import { formatDate, toClockTime, toInstant, toIsoDate } from '@/lib/rules/dates';
 
 import type { DateControlProps } from './controls';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { useTextStyle } from '@/hooks/useTextStyle';
-import { useTheme } from '@/hooks/useTheme';
+import { useTextStyle } from '@/hooks/layout/useTextStyle';
+import { useTheme } from '@/hooks/layout/useTheme';
 
 import type { DateControlProps } from './controls';
 import { useFieldStyles } from './Field';

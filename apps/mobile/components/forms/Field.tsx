@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { themedStyles } from '@/hooks/useTheme';
+import { themedStyles } from '@/hooks/layout/useTheme';
 import { weightLimits } from '@/lib/rules/forms/entryForm';
 import type { Problem } from '@/lib/rules/forms/fields';
 import { MAX_AGE_YEARS, MAX_LENGTH, REPEAT_EVERY } from '@/lib/rules/limits';

@@ -11,8 +11,8 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { goBack } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { useSheet } from '@/hooks/useSheet';
-import { themedStyles, useTheme } from '@/hooks/useTheme';
+import { useSheet } from '@/hooks/layout/useSheet';
+import { themedStyles, useTheme } from '@/hooks/layout/useTheme';
 
 import { SaveGate } from './saveGate';
 

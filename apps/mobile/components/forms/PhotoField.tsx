@@ -6,10 +6,10 @@ import type { ArtName } from '@/components/ui/Art';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Photo } from '@/components/ui/Photo';
-import { useLargeText } from '@/hooks/useLargeText';
-import { usePhotoField } from '@/hooks/usePhotoField';
-import { useStoredPhoto } from '@/hooks/useStoredPhoto';
-import { themedStyles, useTheme } from '@/hooks/useTheme';
+import { useRoom } from '@/hooks/layout/useRoom';
+import { usePhotoField } from '@/hooks/photo/usePhotoField';
+import { useStoredPhoto } from '@/hooks/photo/useStoredPhoto';
+import { themedStyles, useTheme } from '@/hooks/layout/useTheme';
 
 import { useDelaySave } from './saveGate';
 
@@ -25,7 +25,7 @@ export function PhotoField({ fallback }: { fallback: ArtName }) {
 
   return (
     <>
-      <View style={[styles.field, useLargeText() && styles.stacked]}>
+      <View style={[styles.field, useRoom().largeText && styles.stacked]}>
         <View style={styles.frame}>
           <Photo
             uri={uri}

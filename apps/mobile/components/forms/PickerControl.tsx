@@ -2,8 +2,8 @@ import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { Platform, View } from 'react-native';
 
-import { useTextStyle } from '@/hooks/useTextStyle';
-import { themedStyles, useTheme } from '@/hooks/useTheme';
+import { useTextStyle } from '@/hooks/layout/useTextStyle';
+import { themedStyles, useTheme } from '@/hooks/layout/useTheme';
 
 import type { PickerControlProps } from './controls';
 import { useFieldStyles } from './Field';

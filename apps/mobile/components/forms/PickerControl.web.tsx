@@ -2,8 +2,8 @@ import { Picker } from '@react-native-picker/picker';
 import { View, type TextStyle } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { useTextStyle } from '@/hooks/useTextStyle';
-import { themedStyles } from '@/hooks/useTheme';
+import { useTextStyle } from '@/hooks/layout/useTextStyle';
+import { themedStyles } from '@/hooks/layout/useTheme';
 
 import type { PickerControlProps } from './controls';
 import { useFieldStyles } from './Field';

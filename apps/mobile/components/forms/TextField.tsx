@@ -1,8 +1,8 @@
 import { useState, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { useTextStyle } from '@/hooks/useTextStyle';
-import { themedStyles, useTheme } from '@/hooks/useTheme';
+import { useTextStyle } from '@/hooks/layout/useTextStyle';
+import { themedStyles, useTheme } from '@/hooks/layout/useTheme';
 
 import { Field, useField, useFieldStyles, type FieldProps } from './Field';
 

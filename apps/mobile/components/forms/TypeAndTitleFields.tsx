@@ -1,7 +1,7 @@
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { EntryType } from '@/lib/rules/records';
+import type { EntryType } from '@/lib/storedFormat';
 
 import { ChoiceField } from './ChoiceField';
 import { optionsOf } from './controls';

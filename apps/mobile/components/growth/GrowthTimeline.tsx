@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { RecordList } from '@/components/pets/RecordList';
 import { Notice } from '@/components/ui/Notice';
-import { useMoments } from '@/hooks/usePetRecords';
+import { useMoments } from '@/hooks/care/usePetRecords';
 import { petRoutes } from '@/lib/petRoutes';
-import type { Pet } from '@/lib/rules/records';
+import type { Pet } from '@/lib/storedFormat';
 
 import { MomentCard } from './MomentCard';
 

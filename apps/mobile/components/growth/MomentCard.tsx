@@ -9,11 +9,11 @@ import { Icon } from '@/components/ui/Icon';
 import { Photo } from '@/components/ui/Photo';
 import { Row } from '@/components/ui/Row';
 import { Touchable } from '@/components/ui/Touchable';
-import { useCareText } from '@/hooks/useCareText';
-import { useStoredPhoto } from '@/hooks/useStoredPhoto';
-import { themedStyles } from '@/hooks/useTheme';
+import { useCareText } from '@/hooks/care/useCareText';
+import { useStoredPhoto } from '@/hooks/photo/useStoredPhoto';
+import { themedStyles } from '@/hooks/layout/useTheme';
 import { petRoutes } from '@/lib/petRoutes';
-import type { GrowthMoment } from '@/lib/rules/records';
+import type { GrowthMoment } from '@/lib/storedFormat';
 
 import { SaveToGallery } from './SaveToGallery';
 

@@ -8,9 +8,9 @@ import { PhotoField } from '@/components/forms/PhotoField';
 import { SwitchField } from '@/components/forms/SwitchField';
 import { TextField } from '@/components/forms/TextField';
 import type { EditorProps } from '@/components/pets/PetRoute';
-import { useToday } from '@/hooks/useNow';
+import { useToday } from '@/hooks/care/useNow';
 import { momentForm } from '@/lib/rules/forms/momentForm';
-import type { GrowthMoment } from '@/lib/rules/records';
+import type { GrowthMoment } from '@/lib/storedFormat';
 import { deleteMoment, saveMoment } from '@/store/moments';
 
 export function MomentEditor({ pet, id, saved }: EditorProps<GrowthMoment>) {

@@ -7,10 +7,10 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Touchable } from '@/components/ui/Touchable';
-import { dotted, useCareText } from '@/hooks/useCareText';
-import { themedStyles } from '@/hooks/useTheme';
+import { dotted, useCareText } from '@/hooks/care/useCareText';
+import { themedStyles } from '@/hooks/layout/useTheme';
 import { petRoutes } from '@/lib/petRoutes';
-import type { HealthEntry } from '@/lib/rules/records';
+import type { HealthEntry } from '@/lib/storedFormat';
 
 import { TYPE_ICONS } from './typeIcons';
 

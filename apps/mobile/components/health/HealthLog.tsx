@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { Disclaimer } from '@/components/disclaimer/Disclaimer';
 import { RecordList } from '@/components/pets/RecordList';
-import { useLargeText } from '@/hooks/useLargeText';
-import { useEntries } from '@/hooks/usePetRecords';
+import { useRoom } from '@/hooks/layout/useRoom';
+import { useEntries } from '@/hooks/care/usePetRecords';
 import { petRoutes } from '@/lib/petRoutes';
-import type { Pet } from '@/lib/rules/records';
+import type { Pet } from '@/lib/storedFormat';
 
 import { EntryRow } from './EntryRow';
 
 export function HealthLog({ pet }: { pet: Pet }) {
   const { t } = useTranslation();
   // In large text it would take half the screen, so it scrolls with the log.
-  const pinned = !useLargeText();
+  const pinned = !useRoom().largeText;
   const disclaimer = <Disclaimer pinned={pinned} species={pet.species} />;
   return (
     <RecordList

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { useCareText } from '@/hooks/useCareText';
-import type { useSheet } from '@/hooks/useSheet';
+import { useCareText } from '@/hooks/care/useCareText';
+import type { useSheet } from '@/hooks/layout/useSheet';
 import { petRoutes } from '@/lib/petRoutes';
-import type { HealthEntry } from '@/lib/rules/records';
+import type { HealthEntry } from '@/lib/storedFormat';
 import { matchingReminder } from '@/lib/rules/reminders';
 import { useAppStore } from '@/store/appStore';
 

@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/ui/Icon';
-import type { EntryType } from '@/lib/rules/records';
+import type { EntryType } from '@/lib/storedFormat';
 
 export const TYPE_ICONS: Record<EntryType, IconName> = {
   vaccination: 'shield-checkmark-outline',

@@ -10,18 +10,18 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
-import { deleteWithUndo } from '@/hooks/useHistory';
-import { useLargeText } from '@/hooks/useLargeText';
-import { themedStyles } from '@/hooks/useTheme';
+import { deleteWithUndo } from '@/hooks/identify/useHistory';
+import { useRoom } from '@/hooks/layout/useRoom';
+import { themedStyles } from '@/hooks/layout/useTheme';
 import { formatDate } from '@/lib/rules/dates';
-import type { Identification } from '@/lib/rules/records';
+import type { Identification } from '@/lib/storedFormat';
 import { verdictOf } from '@/lib/rules/verdict';
 
 export const HistoryRow = memo(function HistoryRow({ record }: { record: Identification }) {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const largeText = useLargeText();
+  const { largeText } = useRoom();
   const swipeable = useRef<SwipeableMethods>(null);
   // In a browser, the mouse drag that swipes a row also ends in a click.
   const dragged = useRef(false);

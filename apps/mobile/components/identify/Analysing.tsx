@@ -4,8 +4,8 @@ import { AccessibilityInfo, ActivityIndicator, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import type { Progress } from '@/hooks/useIdentify';
-import { themedStyles, useTheme } from '@/hooks/useTheme';
+import type { Progress } from '@/hooks/identify/useIdentify';
+import { themedStyles, useTheme } from '@/hooks/layout/useTheme';
 
 export function Analysing({ progress, onCancel }: { progress: Progress; onCancel: () => void }) {
   const { t } = useTranslation();

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { useLargeText } from '@/hooks/useLargeText';
-import { useTheme } from '@/hooks/useTheme';
+import { useRoom } from '@/hooks/layout/useRoom';
+import { useTheme } from '@/hooks/layout/useTheme';
 
 export function HistoryButton() {
   const { t } = useTranslation();
@@ -14,6 +14,6 @@ export function HistoryButton() {
     onPress: () => router.navigate('/history'),
   };
   const { space } = useTheme();
-  if (useLargeText()) return <IconButton {...button} />;
+  if (useRoom().largeText) return <IconButton {...button} />;
   return <Button {...button} variant="plain" style={{ marginRight: -space.md }} />;
 }

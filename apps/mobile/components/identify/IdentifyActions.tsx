@@ -3,9 +3,8 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { useLargeText } from '@/hooks/useLargeText';
-import { useNarrowScreen } from '@/hooks/useNarrowScreen';
-import { themedStyles } from '@/hooks/useTheme';
+import { useRoom } from '@/hooks/layout/useRoom';
+import { themedStyles } from '@/hooks/layout/useTheme';
 import type { PhotoSource } from '@/lib/photoPicker';
 import type { FailureReason } from '@/lib/recognizer/types';
 
@@ -19,8 +18,8 @@ interface IdentifyActionsProps {
 export function IdentifyActions({ hasPhoto, failure, onSend, onPick }: IdentifyActionsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const sideBySide = !useLargeText() && hasPhoto;
-  const icons = !useNarrowScreen() || !sideBySide;
+  const sideBySide = !useRoom().largeText && hasPhoto;
+  const icons = !useRoom().narrow || !sideBySide;
   return (
     <>
       {failure && (

@@ -5,8 +5,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Art } from '@/components/ui/Art';
 import { IconButton } from '@/components/ui/IconButton';
 import { PhotoBackdrop, WholePhoto } from '@/components/ui/WholePhoto';
-import { useShortScreen } from '@/hooks/useShortScreen';
-import { themedStyles } from '@/hooks/useTheme';
+import { useRoom } from '@/hooks/layout/useRoom';
+import { themedStyles } from '@/hooks/layout/useTheme';
 
 interface ViewfinderProps {
   photoUri: string | undefined;
@@ -22,7 +22,7 @@ const CORNERS = ['topLeft', 'topRight', 'bottomLeft', 'bottomRight'] as const;
 export function Viewfinder({ photoUri, empty, compact, onDiscard }: ViewfinderProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const short = useShortScreen();
+  const { short } = useRoom();
   return (
     <View style={styles.frame}>
       <PhotoBackdrop uri={photoUri} />

@@ -6,10 +6,10 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Touchable } from '@/components/ui/Touchable';
-import { useCareText } from '@/hooks/useCareText';
-import { themedStyles } from '@/hooks/useTheme';
+import { useCareText } from '@/hooks/care/useCareText';
+import { themedStyles } from '@/hooks/layout/useTheme';
 import { petRoutes } from '@/lib/petRoutes';
-import type { Pet } from '@/lib/rules/records';
+import type { Pet } from '@/lib/storedFormat';
 
 import { PetPhoto } from './PetPhoto';
 

@@ -10,7 +10,7 @@ import { DateField } from '@/components/forms/DateField';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { PhotoField } from '@/components/forms/PhotoField';
 import { TextField } from '@/components/forms/TextField';
-import { useToday } from '@/hooks/useNow';
+import { useToday } from '@/hooks/care/useNow';
 import { newId } from '@/lib/ids';
 import { petRoutes } from '@/lib/petRoutes';
 import {
@@ -20,7 +20,7 @@ import {
   petValues,
   type PetFields,
 } from '@/lib/rules/forms/petForm';
-import { NEUTERED_ANSWERS, SEXES, type Pet } from '@/lib/rules/records';
+import { NEUTERED_ANSWERS, SEXES, type Pet } from '@/lib/storedFormat';
 import { showToast } from '@/lib/toast';
 import { deletePet, savePet, type PetOrigin } from '@/store/pets';
 import { holdPhoto } from '@/store/photos';

@@ -1,17 +1,17 @@
 import { FlatList, View } from 'react-native';
 
-import { useContentStyle } from '@/hooks/useContentStyle';
-import { useLargeText } from '@/hooks/useLargeText';
-import { useToday } from '@/hooks/useNow';
-import { themedStyles } from '@/hooks/useTheme';
-import type { Pet } from '@/lib/rules/records';
+import { useContentStyle } from '@/hooks/layout/useContentStyle';
+import { useRoom } from '@/hooks/layout/useRoom';
+import { useToday } from '@/hooks/care/useNow';
+import { themedStyles } from '@/hooks/layout/useTheme';
+import type { Pet } from '@/lib/storedFormat';
 
 import { PetCard } from './PetCard';
 
 export function PetGrid({ pets }: { pets: Pet[] }) {
   const styles = useStyles();
   const today = useToday();
-  const columns = useLargeText() ? 1 : 2;
+  const columns = useRoom().largeText ? 1 : 2;
   return (
     <FlatList
       key={columns}

@@ -1,8 +1,8 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Photo } from '@/components/ui/Photo';
-import { useStoredPhoto } from '@/hooks/useStoredPhoto';
-import type { Pet } from '@/lib/rules/records';
+import { useStoredPhoto } from '@/hooks/photo/useStoredPhoto';
+import type { Pet } from '@/lib/storedFormat';
 
 interface PetPhotoProps {
   pet: Pet;

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { useCareText } from '@/hooks/useCareText';
-import { useEntries } from '@/hooks/usePetRecords';
+import { useCareText } from '@/hooks/care/useCareText';
+import { useEntries } from '@/hooks/care/usePetRecords';
 import { petRoutes } from '@/lib/petRoutes';
 import { isWeighing } from '@/lib/rules/log';
-import type { Pet } from '@/lib/rules/records';
+import type { Pet } from '@/lib/storedFormat';
 
 import { PetSections } from './PetSections';
 import { PetDetails, PetSummary } from './PetSummary';

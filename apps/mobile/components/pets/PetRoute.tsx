@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { newId } from '@/lib/ids';
 import { petRoutes } from '@/lib/petRoutes';
-import type { Pet, RecordOf } from '@/lib/rules/records';
+import type { Pet, RecordOf } from '@/lib/storedFormat';
 import { find } from '@/store/appStore';
 import { usePet } from '@/store/pets';
 

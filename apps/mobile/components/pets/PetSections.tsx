@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Divider } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
-import { dotted, useCareText } from '@/hooks/useCareText';
-import { useNow } from '@/hooks/useNow';
-import { useMoments, useReminders } from '@/hooks/usePetRecords';
+import { dotted, useCareText } from '@/hooks/care/useCareText';
+import { useNow } from '@/hooks/care/useNow';
+import { useMoments, useReminders } from '@/hooks/care/usePetRecords';
 import { petRoutes } from '@/lib/petRoutes';
-import type { HealthEntry } from '@/lib/rules/records';
+import type { HealthEntry } from '@/lib/storedFormat';
 import { isOverdue } from '@/lib/rules/reminders';
 
 /** The ways into Health Log, Reminders and Growth, each with its latest news. */

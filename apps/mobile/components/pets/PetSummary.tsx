@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card, Divider } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/Row';
-import { useCareText } from '@/hooks/useCareText';
-import { useLargeText } from '@/hooks/useLargeText';
-import { useToday } from '@/hooks/useNow';
-import { themedStyles } from '@/hooks/useTheme';
-import type { Pet } from '@/lib/rules/records';
+import { useCareText } from '@/hooks/care/useCareText';
+import { useRoom } from '@/hooks/layout/useRoom';
+import { useToday } from '@/hooks/care/useNow';
+import { themedStyles } from '@/hooks/layout/useTheme';
+import type { Pet } from '@/lib/storedFormat';
 
 import { PetPhoto } from './PetPhoto';
 
@@ -32,7 +32,7 @@ export function PetSummary({ pet, weightKg }: { pet: Pet; weightKg: number | und
   const text = useCareText();
   const today = useToday();
   return (
-    <Card flush style={!useLargeText() && styles.sideBySide}>
+    <Card flush style={!useRoom().largeText && styles.sideBySide}>
       <PetPhoto pet={pet} artSize={96} style={styles.photo} />
       <View style={styles.figures}>
         <Figure label={t('pets.profile.age')} value={text.age(pet, today)} />

@@ -5,9 +5,9 @@ import type { ArtName } from '@/components/ui/Art';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { useContentStyle } from '@/hooks/useContentStyle';
-import { useTheme } from '@/hooks/useTheme';
-import type { Pet } from '@/lib/rules/records';
+import { useContentStyle } from '@/hooks/layout/useContentStyle';
+import { useTheme } from '@/hooks/layout/useTheme';
+import type { Pet } from '@/lib/storedFormat';
 
 interface RecordListProps<Item> {
   pet: Pet;

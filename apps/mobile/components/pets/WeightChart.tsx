@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import Svg, { Circle, Line, Polyline } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/AppText';
-import { useCareText } from '@/hooks/useCareText';
-import { useTextStyle } from '@/hooks/useTextStyle';
-import { themedStyles, useTheme } from '@/hooks/useTheme';
+import { useCareText } from '@/hooks/care/useCareText';
+import { useTextStyle } from '@/hooks/layout/useTextStyle';
+import { themedStyles, useTheme } from '@/hooks/layout/useTheme';
 import type { Weighing } from '@/lib/rules/log';
 import { formatNumber } from '@/lib/rules/units';
 import { plotWeights } from '@/lib/rules/weightChart';

@@ -1,7 +1,7 @@
 import type { ArtName } from '@/components/ui/Art';
 import { Photo } from '@/components/ui/Photo';
-import { useStoredPhoto } from '@/hooks/useStoredPhoto';
-import { useTheme } from '@/hooks/useTheme';
+import { useStoredPhoto } from '@/hooks/photo/useStoredPhoto';
+import { useTheme } from '@/hooks/layout/useTheme';
 
 interface ThumbnailProps {
   /** A stored photo's name. */

@@ -1,5 +1,5 @@
 import { Notice } from '@/components/ui/Notice';
-import { useNotificationStatus } from '@/hooks/useNotificationStatus';
+import { useNotificationStatus } from '@/hooks/care/useNotificationStatus';
 
 /** Explains why reminders will not alert. Draws nothing while they will. */
 export function AlertsBanner() {

@@ -17,7 +17,7 @@ import {
   valuesToFollow,
   type ReminderFields,
 } from '@/lib/rules/forms/reminderForm';
-import { REMINDER_TYPES, REPEAT_UNITS, type Reminder } from '@/lib/rules/records';
+import { REMINDER_TYPES, REPEAT_UNITS, type Reminder } from '@/lib/storedFormat';
 import { showToast } from '@/lib/toast';
 import { find } from '@/store/appStore';
 import { deleteReminder, saveReminder } from '@/store/reminders';

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { RecordList } from '@/components/pets/RecordList';
-import { useNotificationStatus } from '@/hooks/useNotificationStatus';
-import { useNow } from '@/hooks/useNow';
-import { useReminders } from '@/hooks/usePetRecords';
+import { useNotificationStatus } from '@/hooks/care/useNotificationStatus';
+import { useNow } from '@/hooks/care/useNow';
+import { useReminders } from '@/hooks/care/usePetRecords';
 import { petRoutes } from '@/lib/petRoutes';
-import type { Pet } from '@/lib/rules/records';
+import type { Pet } from '@/lib/storedFormat';
 
 import { AlertsBanner } from './AlertsBanner';
 import { ReminderRow } from './ReminderRow';

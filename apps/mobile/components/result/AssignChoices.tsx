@@ -7,9 +7,9 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row, type RowProps } from '@/components/ui/Row';
-import { useCareText } from '@/hooks/useCareText';
-import { useLargeText } from '@/hooks/useLargeText';
-import type { Pet } from '@/lib/rules/records';
+import { useCareText } from '@/hooks/care/useCareText';
+import { useRoom } from '@/hooks/layout/useRoom';
+import type { Pet } from '@/lib/storedFormat';
 
 interface AssignChoicesProps {
   breeds: Breed[];
@@ -24,7 +24,7 @@ interface AssignChoicesProps {
 export function AssignChoices(props: AssignChoicesProps) {
   const { breeds, breed, pets, pet, onBreed, onPet } = props;
   const { t } = useTranslation();
-  const largeText = useLargeText();
+  const { largeText } = useRoom();
   const petText = useCareText();
   return (
     <>

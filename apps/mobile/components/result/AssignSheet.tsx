@@ -8,9 +8,9 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { FactRow } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
-import { useCareText } from '@/hooks/useCareText';
-import type { useSheet } from '@/hooks/useSheet';
-import type { Pet } from '@/lib/rules/records';
+import { useCareText } from '@/hooks/care/useCareText';
+import type { useSheet } from '@/hooks/layout/useSheet';
+import type { Pet } from '@/lib/storedFormat';
 import { showToast } from '@/lib/toast';
 import { assignToPet } from '@/store/identifications';
 

@@ -8,8 +8,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Card, Divider } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { PillTags } from '@/components/ui/Tag';
-import { useBreedFacts } from '@/hooks/useBreedFacts';
-import { themedStyles } from '@/hooks/useTheme';
+import { useBreedFacts } from '@/hooks/identify/useBreedFacts';
+import { themedStyles } from '@/hooks/layout/useTheme';
 
 const FACTS = ['size', 'weight', 'lifespan'] as const;
 

@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { useLargeText } from '@/hooks/useLargeText';
-import { themedStyles } from '@/hooks/useTheme';
+import { useRoom } from '@/hooks/layout/useRoom';
+import { themedStyles } from '@/hooks/layout/useTheme';
 import { openBreed } from '@/lib/navigation';
 import { articleOf } from '@/lib/rules/candidates';
-import type { Candidate } from '@/lib/rules/records';
+import type { Candidate } from '@/lib/storedFormat';
 
 import { ResemblanceBar } from './ResemblanceBar';
 import { percentText, resemblanceText } from './verdictText';
@@ -18,7 +18,7 @@ import { percentText, resemblanceText } from './verdictText';
 export function BestMatch({ candidate, species }: { candidate: Candidate; species: Species }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const largeText = useLargeText();
+  const { largeText } = useRoom();
   const breed = articleOf(candidate);
   const name = (
     <AppText role="heading" variant="hero" style={styles.shrink}>

@@ -6,10 +6,10 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { useLargeText } from '@/hooks/useLargeText';
-import { themedStyles } from '@/hooks/useTheme';
+import { useRoom } from '@/hooks/layout/useRoom';
+import { themedStyles } from '@/hooks/layout/useTheme';
 import { articleOf } from '@/lib/rules/candidates';
-import type { Candidate } from '@/lib/rules/records';
+import type { Candidate } from '@/lib/storedFormat';
 
 import { ResemblanceBar } from './ResemblanceBar';
 import { percentText, resemblanceText, spokenCandidate } from './verdictText';
@@ -35,7 +35,7 @@ export function CandidateList({ title, candidates, leading }: CandidateListProps
 function CandidateRow({ candidate, lead }: { candidate: Candidate; lead?: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const largeText = useLargeText();
+  const { largeText } = useRoom();
   const breed = articleOf(candidate);
   const details = (
     <>

@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { ArticleText } from '@/components/breed/ArticleText';
 import { AppText } from '@/components/ui/AppText';
 import { Card, Divider } from '@/components/ui/Card';
-import { useBreedFacts } from '@/hooks/useBreedFacts';
-import { useLargeText } from '@/hooks/useLargeText';
-import { themedStyles } from '@/hooks/useTheme';
+import { useBreedFacts } from '@/hooks/identify/useBreedFacts';
+import { useRoom } from '@/hooks/layout/useRoom';
+import { themedStyles } from '@/hooks/layout/useTheme';
 
 type Pair = [Breed, Breed];
 
@@ -16,7 +16,7 @@ type Pair = [Breed, Breed];
 export function Comparison({ pair }: { pair: Pair }) {
   const { t } = useTranslation();
   const factsOf = useBreedFacts();
-  const names = !useLargeText() && (
+  const names = !useRoom().largeText && (
     <Columns pair={pair} cell={({ name }) => <BreedName name={name} />} />
   );
 
@@ -73,7 +73,7 @@ function Aspect({ label, names, ...columns }: AspectProps) {
 /** Large text leaves no room for two columns, so each cell is named and they stack. */
 function Columns({ pair, cell }: ColumnsProps) {
   const styles = useStyles();
-  const largeText = useLargeText();
+  const { largeText } = useRoom();
   return (
     <View style={[styles.cells, !largeText && styles.sideBySide]}>
       {pair.map((breed) => (

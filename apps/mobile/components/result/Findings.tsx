@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
 import { articleOf } from '@/lib/rules/candidates';
-import type { Identification } from '@/lib/rules/records';
+import type { Identification } from '@/lib/storedFormat';
 import { closePairOf, verdictOf } from '@/lib/rules/verdict';
 
 import { AtAGlance } from './AtAGlance';

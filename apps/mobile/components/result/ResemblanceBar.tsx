@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { themedStyles } from '@/hooks/useTheme';
+import { themedStyles } from '@/hooks/layout/useTheme';
 import { percentOf } from '@/lib/rules/verdict';
 
 /** Each bar is drawn out of 100 on its own, because the scores are not shares of a whole. */

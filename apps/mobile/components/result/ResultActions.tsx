@@ -7,12 +7,12 @@ import { Card, Divider } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useSaveToHistory } from '@/hooks/useResult';
-import { useSheet } from '@/hooks/useSheet';
+import { useSaveToHistory } from '@/hooks/identify/useResult';
+import { useSheet } from '@/hooks/layout/useSheet';
 import { petRoutes } from '@/lib/petRoutes';
 import { articleOf, articlesOf } from '@/lib/rules/candidates';
 import { MAX_PETS } from '@/lib/rules/limits';
-import type { Identification } from '@/lib/rules/records';
+import type { Identification } from '@/lib/storedFormat';
 import { useAppStore } from '@/store/appStore';
 
 import { AssignSheet } from './AssignSheet';

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { PhotoBackdrop, WholePhoto } from '@/components/ui/WholePhoto';
-import type { PhotoFrame } from '@/hooks/usePhotoFrame';
-import { themedStyles } from '@/hooks/useTheme';
+import type { PhotoFrame } from '@/hooks/photo/usePhotoFrame';
+import { themedStyles } from '@/hooks/layout/useTheme';
 import type { Verdict } from '@/lib/rules/verdict';
 
 import { BestMatch } from './BestMatch';

@@ -6,12 +6,12 @@ import { Disclaimer } from '@/components/disclaimer/Disclaimer';
 import { Button } from '@/components/ui/Button';
 import { HeroScreen } from '@/components/ui/HeroScreen';
 import { Tag } from '@/components/ui/Tag';
-import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
-import { usePhotoFrame } from '@/hooks/usePhotoFrame';
-import { useStoredPhoto } from '@/hooks/useStoredPhoto';
+import { useAfterFirstFrame } from '@/hooks/layout/useAfterFirstFrame';
+import { usePhotoFrame } from '@/hooks/photo/usePhotoFrame';
+import { useStoredPhoto } from '@/hooks/photo/useStoredPhoto';
 import { backToIdentify } from '@/lib/navigation';
 import { formatDate } from '@/lib/rules/dates';
-import type { Identification } from '@/lib/rules/records';
+import type { Identification } from '@/lib/storedFormat';
 import { verdictOf } from '@/lib/rules/verdict';
 
 import { Findings } from './Findings';

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { Candidate, Identification } from '@/lib/rules/records';
+import type { Candidate, Identification } from '@/lib/storedFormat';
 import { percentOf, resemblanceOf, verdictOf, type Verdict } from '@/lib/rules/verdict';
 
 /** An unsure result is headed by its doubt and not by a breed, so a glance cannot mislead. */

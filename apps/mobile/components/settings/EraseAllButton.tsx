@@ -6,7 +6,7 @@ import { Field } from '@/components/forms/Field';
 import { TextBox } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { useSheet } from '@/hooks/useSheet';
+import { useSheet } from '@/hooks/layout/useSheet';
 import { i18n } from '@/lib/i18n';
 import { showToast } from '@/lib/toast';
 import { eraseAllData } from '@/store/eraseAll';

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { Card, Divider } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
-import { useNotificationStatus } from '@/hooks/useNotificationStatus';
+import { useNotificationStatus } from '@/hooks/care/useNotificationStatus';
 
 const ANDROID_12 = 31;
 

@@ -4,7 +4,7 @@ import { optionsOf } from '@/components/forms/controls';
 import { Card } from '@/components/ui/Card';
 import { Segmented } from '@/components/ui/Segmented';
 import { LANGUAGES } from '@/lib/i18n';
-import { UNITS, type Settings } from '@/lib/rules/records';
+import { UNITS, type Settings } from '@/lib/storedFormat';
 import { showSaveFailure } from '@/lib/toast';
 import { updateSettings, useSettings } from '@/store/settings';
 

@@ -1,8 +1,8 @@
 import { Stack } from 'expo-router';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useCareLifecycle } from '@/hooks/useCareLifecycle';
-import { usePhotoRecovery } from '@/hooks/usePhotoRecovery';
+import { useCareLifecycle } from '@/hooks/care/useCareLifecycle';
+import { usePhotoRecovery } from '@/hooks/photo/usePhotoRecovery';
 
 export function RootStack() {
   usePhotoRecovery();

@@ -8,8 +8,8 @@ import { Bullet } from '@/components/ui/Bullet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
-import { useShortScreen } from '@/hooks/useShortScreen';
-import { themedStyles } from '@/hooks/useTheme';
+import { useRoom } from '@/hooks/layout/useRoom';
+import { themedStyles } from '@/hooks/layout/useTheme';
 import { showSaveFailure } from '@/lib/toast';
 import { updateSettings } from '@/store/settings';
 
@@ -23,7 +23,7 @@ export function Welcome() {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const short = useShortScreen();
+  const { short } = useRoom();
   const accept = () => updateSettings({ onboarded: true }).catch(showSaveFailure);
 
   return (

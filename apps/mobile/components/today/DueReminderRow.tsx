@@ -3,8 +3,8 @@ import { memo } from 'react';
 import { TYPE_ICONS } from '@/components/health/typeIcons';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
-import { dotted, useCareText } from '@/hooks/useCareText';
-import { themedStyles } from '@/hooks/useTheme';
+import { dotted, useCareText } from '@/hooks/care/useCareText';
+import { themedStyles } from '@/hooks/layout/useTheme';
 import { isOverdue, type PetReminder } from '@/lib/rules/reminders';
 
 interface DueReminderRowProps extends PetReminder {

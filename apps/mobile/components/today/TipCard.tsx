@@ -10,12 +10,12 @@ import { AppText } from '@/components/ui/AppText';
 import { Card, Divider } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
-import { dotted, useCareText } from '@/hooks/useCareText';
-import { useLatestWeightKg } from '@/hooks/usePetRecords';
-import { themedStyles } from '@/hooks/useTheme';
+import { dotted, useCareText } from '@/hooks/care/useCareText';
+import { useLatestWeightKg } from '@/hooks/care/usePetRecords';
+import { themedStyles } from '@/hooks/layout/useTheme';
 import { petRoutes } from '@/lib/petRoutes';
 import { dailyTips } from '@/lib/rules/dailyTips';
-import type { Pet } from '@/lib/rules/records';
+import type { Pet } from '@/lib/storedFormat';
 
 const ICONS: Record<TipCategory, IconName> = {
   feeding: 'restaurant-outline',

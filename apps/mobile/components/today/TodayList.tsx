@@ -6,12 +6,12 @@ import { Disclaimer } from '@/components/disclaimer/Disclaimer';
 import { AlertsBanner } from '@/components/reminders/AlertsBanner';
 import { AppText } from '@/components/ui/AppText';
 import { SectionTitle } from '@/components/ui/Header';
-import { useContentStyle } from '@/hooks/useContentStyle';
-import { useNotificationStatus } from '@/hooks/useNotificationStatus';
-import { useSheet } from '@/hooks/useSheet';
-import { themedStyles } from '@/hooks/useTheme';
+import { useContentStyle } from '@/hooks/layout/useContentStyle';
+import { useNotificationStatus } from '@/hooks/care/useNotificationStatus';
+import { useSheet } from '@/hooks/layout/useSheet';
+import { themedStyles } from '@/hooks/layout/useTheme';
 import { toIsoDate } from '@/lib/rules/dates';
-import type { Pet } from '@/lib/rules/records';
+import type { Pet } from '@/lib/storedFormat';
 import { dueSoon, type PetReminder } from '@/lib/rules/reminders';
 import { useAppStore } from '@/store/appStore';
 

@@ -1,7 +1,7 @@
 import { Text, type TextProps } from 'react-native';
 
 import type { ColorName, TextVariant } from '@/constants/theme';
-import { useTextStyle } from '@/hooks/useTextStyle';
+import { useTextStyle } from '@/hooks/layout/useTextStyle';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;

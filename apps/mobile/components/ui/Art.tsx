@@ -1,6 +1,6 @@
 import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
 
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/layout/useTheme';
 
 export type ArtName = 'dog' | 'cat' | 'pair' | 'paw' | 'search' | 'calendar' | 'photos';
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
-import { useTextStyle } from '@/hooks/useTextStyle';
-import { themedStyles } from '@/hooks/useTheme';
+import { useTextStyle } from '@/hooks/layout/useTextStyle';
+import { themedStyles } from '@/hooks/layout/useTheme';
 
 import { Icon, type IconName } from './Icon';
 

@@ -3,8 +3,8 @@ import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native'
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 import type { ColorName } from '@/constants/theme';
-import { useLargeText } from '@/hooks/useLargeText';
-import { themedStyles, useTheme } from '@/hooks/useTheme';
+import { useRoom } from '@/hooks/layout/useRoom';
+import { themedStyles, useTheme } from '@/hooks/layout/useTheme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -34,7 +34,7 @@ export function Button(props: ButtonProps) {
   const { label, onPress, variant = 'primary', icon, disabled, busy, style } = props;
   const styles = useStyles();
   const { colors } = useTheme();
-  const largeText = useLargeText();
+  const { largeText } = useRoom();
   const scale = useSharedValue(1);
   const spring = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const ink = INK[variant];

@@ -1,7 +1,7 @@
 import { View, type ViewProps } from 'react-native';
 
-import { useLargeText } from '@/hooks/useLargeText';
-import { themedStyles } from '@/hooks/useTheme';
+import { useRoom } from '@/hooks/layout/useRoom';
+import { themedStyles } from '@/hooks/layout/useTheme';
 
 import { AppText } from './AppText';
 import { IconTile, type IconName } from './Icon';
@@ -15,7 +15,7 @@ interface CardProps extends ViewProps {
 
 export function Card({ title, icon, flush, style, children, ...props }: CardProps) {
   const styles = useStyles();
-  const largeText = useLargeText();
+  const { largeText } = useRoom();
   return (
     <View style={[styles.card, !flush && styles.padded, style]} {...props}>
       {title && (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { themedStyles } from '@/hooks/useTheme';
+import { themedStyles } from '@/hooks/layout/useTheme';
 
 import { AppText } from './AppText';
 import { BackButton } from './IconButton';

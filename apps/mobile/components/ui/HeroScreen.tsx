@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { useContentStyle } from '@/hooks/useContentStyle';
-import { themedStyles } from '@/hooks/useTheme';
+import { useContentStyle } from '@/hooks/layout/useContentStyle';
+import { themedStyles } from '@/hooks/layout/useTheme';
 
 import { AppText } from './AppText';
 import { BackButton } from './IconButton';

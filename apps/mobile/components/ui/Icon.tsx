@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { View } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
-import { themedStyles, useTheme } from '@/hooks/useTheme';
+import { themedStyles, useTheme } from '@/hooks/layout/useTheme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 

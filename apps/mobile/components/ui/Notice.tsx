@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
-import { useLargeText } from '@/hooks/useLargeText';
-import { themedStyles } from '@/hooks/useTheme';
+import { useRoom } from '@/hooks/layout/useRoom';
+import { themedStyles } from '@/hooks/layout/useTheme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -26,7 +26,7 @@ const TONES = {
 /** An inline message or banner. */
 export function Notice({ title, message, tone = 'info', icon, action }: NoticeProps) {
   const styles = useStyles();
-  const largeText = useLargeText();
+  const { largeText } = useRoom();
   const alert = tone === 'danger';
 
   useEffect(() => {

@@ -2,8 +2,8 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { rememberShape } from '@/hooks/usePhotoShape';
-import { themedStyles } from '@/hooks/useTheme';
+import { rememberShape } from '@/hooks/photo/usePhotoShape';
+import { themedStyles } from '@/hooks/layout/useTheme';
 
 import { Art, type ArtName } from './Art';
 

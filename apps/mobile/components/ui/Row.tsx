@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
-import { useLargeText } from '@/hooks/useLargeText';
-import { themedStyles } from '@/hooks/useTheme';
+import { useRoom } from '@/hooks/layout/useRoom';
+import { themedStyles } from '@/hooks/layout/useTheme';
 
 import { AppText } from './AppText';
 import { Icon, IconTile, type IconName } from './Icon';
@@ -33,7 +33,7 @@ export function Row(props: RowProps) {
     ...touch
   } = props;
   const styles = useStyles();
-  const largeText = useLargeText();
+  const { largeText } = useRoom();
   const content = (
     <>
       {leading ?? (icon && !largeText && <IconTile name={icon} />)}
@@ -60,7 +60,7 @@ export function Row(props: RowProps) {
 /** A label and its value, for a padded card. */
 export function FactRow({ label, value }: { label: string; value: string }) {
   const styles = useStyles();
-  const sideBySide = !useLargeText();
+  const sideBySide = !useRoom().largeText;
   return (
     <View accessible style={sideBySide && styles.fact}>
       <AppText color="quiet">{label}</AppText>

@@ -3,8 +3,8 @@ import { ScrollView, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useContentStyle } from '@/hooks/useContentStyle';
-import { themedStyles, useTheme } from '@/hooks/useTheme';
+import { useContentStyle } from '@/hooks/layout/useContentStyle';
+import { themedStyles, useTheme } from '@/hooks/layout/useTheme';
 
 import { Header, type HeaderProps } from './Header';
 

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
-import { useTextStyle } from '@/hooks/useTextStyle';
-import { themedStyles, useTheme } from '@/hooks/useTheme';
+import { useTextStyle } from '@/hooks/layout/useTextStyle';
+import { themedStyles, useTheme } from '@/hooks/layout/useTheme';
 
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { useLargeText } from '@/hooks/useLargeText';
-import { themedStyles } from '@/hooks/useTheme';
+import { useRoom } from '@/hooks/layout/useRoom';
+import { themedStyles } from '@/hooks/layout/useTheme';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -17,7 +17,7 @@ interface SegmentedProps<Value> {
 export function Segmented<Value extends string>(props: SegmentedProps<Value>) {
   const { label, options, value, onChange } = props;
   const styles = useStyles();
-  const largeText = useLargeText();
+  const { largeText } = useRoom();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { themedStyles } from '@/hooks/useTheme';
+import { themedStyles } from '@/hooks/layout/useTheme';
 
 import { Row, type RowProps } from './Row';
 import { Touchable } from './Touchable';

@@ -3,7 +3,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { themedStyles, useTheme } from '@/hooks/useTheme';
+import { themedStyles, useTheme } from '@/hooks/layout/useTheme';
 import type { ToastOptions } from '@/lib/toast';
 
 import { AppText } from './AppText';

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
-import { themedStyles } from '@/hooks/useTheme';
+import { themedStyles } from '@/hooks/layout/useTheme';
 
 import { Photo, type PhotoProps } from './Photo';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { COLLECTIONS, collectionSchemas, type Collection } from '@/lib/rules/records';
+import { COLLECTIONS, collectionSchemas, type Collection } from '@/lib/storedFormat';
 
 import { NewerFormatError } from './types';
 

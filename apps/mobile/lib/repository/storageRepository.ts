@@ -1,7 +1,7 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
 
 import { createQueue } from '@/lib/queue';
-import { collectionSchemas, noRecords, upsert, type Collection } from '@/lib/rules/records';
+import { collectionSchemas, noRecords, upsert, type Collection } from '@/lib/storedFormat';
 
 import { decodePage, encodePage, KEY_PREFIX, PAGE_SIZE, pageKey, type Page } from './pages';
 import { NotLoadedError, type Repository } from './types';

@@ -1,4 +1,4 @@
-import type { Collection, RecordOf, Records } from '@/lib/rules/records';
+import type { Collection, RecordOf, Records } from '@/lib/storedFormat';
 
 interface Loaded {
   records: Records;

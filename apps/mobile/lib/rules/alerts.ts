@@ -1,4 +1,4 @@
-import type { Pet, Reminder } from './records';
+import type { Pet, Reminder } from '../storedFormat';
 import { activeReminders } from './reminders';
 
 /** iOS keeps only 64 pending notifications. */

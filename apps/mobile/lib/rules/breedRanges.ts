@@ -1,6 +1,6 @@
 import type { Range } from '@petbreed/catalog';
 
-import type { Units } from './records';
+import type { Units } from '../storedFormat';
 import { formatNumber, fromKg } from './units';
 
 const CM_PER_INCH = 2.54;

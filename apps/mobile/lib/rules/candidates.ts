@@ -1,7 +1,7 @@
 import { getBreed, matchBreed, nameKey, type Breed } from '@petbreed/catalog';
 import type { IdentifyResponse } from '@petbreed/contract';
 
-import type { Candidate, Identification } from './records';
+import type { Candidate, Identification } from '../storedFormat';
 
 const MIN_CONFIDENCE = 0.1;
 const MAX_CANDIDATES = 3;

@@ -3,7 +3,7 @@ import { tips } from '@petbreed/catalog/tips';
 
 import { ageBandOn } from './age';
 import { dayNumber } from './dates';
-import type { Pet } from './records';
+import type { Pet } from '../storedFormat';
 
 const PROFILE_FIELDS = ['species', 'sizeClass', 'ageBand', 'coat'] as const;
 

@@ -1,4 +1,4 @@
-import type { GrowthMoment, HealthEntry } from './records';
+import type { GrowthMoment, HealthEntry } from '../storedFormat';
 
 export type Weighing = HealthEntry & { weightKg: number };
 

@@ -1,7 +1,7 @@
 import { nameKey } from '@petbreed/catalog';
 
 import { addDays, addMonths, DAY_MS, toInstant, toIsoDate } from './dates';
-import type { HealthEntry, Pet, Reminder } from './records';
+import type { HealthEntry, Pet, Reminder } from '../storedFormat';
 
 const TODAY_LOOKS_AHEAD_MS = 7 * DAY_MS;
 

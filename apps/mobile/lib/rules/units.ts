@@ -1,4 +1,4 @@
-import type { Units } from './records';
+import type { Units } from '../storedFormat';
 
 const KG_PER_LB = 0.45359237;
 

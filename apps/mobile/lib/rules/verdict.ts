@@ -1,7 +1,7 @@
 import type { Breed, Species } from '@petbreed/catalog';
 
 import { articleOf } from './candidates';
-import type { Candidate, Identification } from './records';
+import type { Candidate, Identification } from '../storedFormat';
 
 const STRONG = 0.8;
 const SURE = 0.5;

@@ -1,6 +1,6 @@
 import { dayNumber } from './dates';
 import type { Weighing } from './log';
-import type { Units } from './records';
+import type { Units } from '../storedFormat';
 import { fromKg } from './units';
 
 const MAX_INTERVALS = 3;

@@ -1,5 +1,5 @@
 import { NotLoadedError, type Repository } from '@/lib/repository/types';
-import { collectionSchemas, noRecords, upsert, type Records } from '@/lib/rules/records';
+import { collectionSchemas, noRecords, upsert, type Records } from '@/lib/storedFormat';
 
 export function createMemoryRepository(initial: Partial<Records> = {}): Repository {
   let records: any = { ...noRecords(), ...initial };

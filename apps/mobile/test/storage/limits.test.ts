@@ -1,6 +1,6 @@
 import { PAGE_SIZE } from '@/lib/repository/pages';
 import { MAX_LENGTH } from '@/lib/rules/limits';
-import { noRecords } from '@/lib/rules/records';
+import { noRecords } from '@/lib/storedFormat';
 import { eraseAllData } from '@/store/eraseAll';
 import { saveEntry } from '@/store/entries';
 

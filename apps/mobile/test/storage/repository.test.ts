@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { PAGE_SIZE } from '@/lib/repository/pages';
 import { createStorageRepository } from '@/lib/repository/storageRepository';
 import { NotLoadedError } from '@/lib/repository/types';
-import { noRecords } from '@/lib/rules/records';
+import { noRecords } from '@/lib/storedFormat';
 
 import { createAndroidStorage } from '../doubles/androidStorage';
 import { createMemoryRepository } from '../doubles/memoryRepository';

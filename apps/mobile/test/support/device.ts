@@ -1,5 +1,5 @@
 import { createStorageRepository } from '@/lib/repository/storageRepository';
-import { COLLECTIONS, noRecords, type Records } from '@/lib/rules/records';
+import { COLLECTIONS, noRecords, type Records } from '@/lib/storedFormat';
 import { inTurn, useAppStore } from '@/store/appStore';
 import { loadStore } from '@/store/launch';
 import { rescheduleNotifications, useNotificationState } from '@/store/notifications';

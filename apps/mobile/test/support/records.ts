@@ -5,7 +5,7 @@ import type {
   Pet,
   Reminder,
   Settings,
-} from '../../lib/rules/records';
+} from '../../lib/storedFormat';
 
 const builder =
   <T>(defaults: T) =>

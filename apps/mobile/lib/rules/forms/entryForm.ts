@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { WEIGHT_KG } from '../limits';
-import { ENTRY_TYPES, type Units } from '../records';
+import { ENTRY_TYPES, type Units } from '../../storedFormat';
 import { formatWeightValue, fromKg, parseDecimal, toKg } from '../units';
 import { dateUpTo, optionalText, problem, requiredText } from './fields';
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { addMonths } from '../dates';
 import { MAX_AGE_YEARS } from '../limits';
-import { NEUTERED_ANSWERS, photoName, SEXES, type Pet } from '../records';
+import { NEUTERED_ANSWERS, photoName, SEXES, type Pet } from '../../storedFormat';
 import { isDate, optionalText, problem, requiredText } from './fields';
 
 export const earliestBirthday = (today: string) => addMonths(today, -12 * MAX_AGE_YEARS);

@@ -8,7 +8,7 @@ import {
   REPEAT_UNITS,
   type HealthEntry,
   type Reminder,
-} from '../records';
+} from '../../storedFormat';
 import { problem, requiredDate, requiredText } from './fields';
 
 const DEFAULT_TIME = '09:00';

@@ -6,7 +6,7 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 import { AppState } from 'react-native';
 
 import { photoStore } from '@/lib/photoStore';
-import { COLLECTIONS, type Records } from '@/lib/rules/records';
+import { COLLECTIONS, type Records } from '@/lib/storedFormat';
 import { services } from '@/store/services';
 
 import { photoNames, resetStore } from '../../support/device';

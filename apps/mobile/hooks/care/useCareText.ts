@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ageOn } from '@/lib/rules/age';
 import { dayNumber, formatDate, toIsoDate } from '@/lib/rules/dates';
-import type { Pet, Reminder } from '@/lib/rules/records';
+import type { Pet, Reminder } from '@/lib/storedFormat';
 import { isOverdue } from '@/lib/rules/reminders';
 import { formatWeight } from '@/lib/rules/units';
 import { useSettings } from '@/store/settings';

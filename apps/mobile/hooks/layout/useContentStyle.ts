@@ -3,7 +3,7 @@ import { use } from 'react';
 import type { ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/layout/useTheme';
 
 /** The content container of a scroll view or list: page margins, clear of the tab or home bar. */
 export function useContentStyle(): ViewStyle {

@@ -1,9 +1,9 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
-import { usePhotoPicker } from '@/hooks/usePhotoPicker';
-import { useRecognition } from '@/hooks/useRecognition';
-import { useStoredPhoto } from '@/hooks/useStoredPhoto';
+import { usePhotoPicker } from '@/hooks/photo/usePhotoPicker';
+import { useRecognition } from '@/hooks/identify/useRecognition';
+import { useStoredPhoto } from '@/hooks/photo/useStoredPhoto';
 import { showSaveFailure } from '@/lib/toast';
 import { keepPickedPhoto, useIdentifyFlow } from '@/store/identifyFlow';
 import { discardPendingPhoto, usePendingPhoto } from '@/store/pendingPhoto';

@@ -1,6 +1,6 @@
 import type { ColorName, TextVariant } from '@/constants/theme';
-import { useTextScale } from '@/hooks/useTextScale';
-import { useTheme } from '@/hooks/useTheme';
+import { useTextScale } from '@/hooks/layout/useTextScale';
+import { useTheme } from '@/hooks/layout/useTheme';
 
 /**
  * A text style at the user's text size. It is scaled here, the same way on every platform, so

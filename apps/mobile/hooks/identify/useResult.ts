@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
-import type { Identification } from '@/lib/rules/records';
+import { useAfterFirstFrame } from '@/hooks/layout/useAfterFirstFrame';
+import type { Identification } from '@/lib/storedFormat';
 import { useAppStore } from '@/store/appStore';
 import { markOpened, setSaved, useIdentifyFlow } from '@/store/identifyFlow';
 import { holdPhoto } from '@/store/photos';

@@ -1,9 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 
-import { useLargeText } from '@/hooks/useLargeText';
-import { usePhotoShape } from '@/hooks/usePhotoShape';
-import { useShortScreen } from '@/hooks/useShortScreen';
-import { useTheme } from '@/hooks/useTheme';
+import { useRoom } from '@/hooks/layout/useRoom';
+import { usePhotoShape } from '@/hooks/photo/usePhotoShape';
+import { useTheme } from '@/hooks/layout/useTheme';
 
 export interface PhotoFrame {
   height: number;
@@ -22,8 +21,8 @@ const HARMLESS_TRIM = 0.15;
 export function usePhotoFrame(uri: string | undefined, listBelow: boolean): PhotoFrame {
   const window = useWindowDimensions();
   const width = Math.min(window.width, useTheme().size.content);
-  const room = useShortScreen() && listBelow ? 'crowded' : 'normal';
-  const tallest = window.height * TALLEST[useLargeText() ? 'largeText' : room];
+  const room = useRoom().short && listBelow ? 'crowded' : 'normal';
+  const tallest = window.height * TALLEST[useRoom().largeText ? 'largeText' : room];
   const shape = usePhotoShape(uri);
   const natural = shape ? width / shape : Infinity;
   const height = Math.round(Math.min(tallest, Math.max(natural, width / 2)));

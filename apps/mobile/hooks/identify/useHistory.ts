@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo } from 'react';
 
 import { i18n } from '@/lib/i18n';
-import type { Identification } from '@/lib/rules/records';
+import type { Identification } from '@/lib/storedFormat';
 import { hideToast, showSaveFailure, showToast } from '@/lib/toast';
 import { useAppStore } from '@/store/appStore';
 import { removeIdentification, saveIdentification } from '@/store/identifications';

@@ -3,9 +3,9 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useController, useFormContext, useFormState } from 'react-hook-form';
 import { Platform } from 'react-native';
 
-import { usePhotoPicker } from '@/hooks/usePhotoPicker';
+import { usePhotoPicker } from '@/hooks/photo/usePhotoPicker';
 import { discardTemporary, type PhotoProblem, type PhotoSource } from '@/lib/photoPicker';
-import type { FormDraft } from '@/lib/rules/records';
+import type { FormDraft } from '@/lib/storedFormat';
 import { keepingDraft, takeResumedDraft } from '@/store/formDraft';
 import { borrowPhoto } from '@/store/photos';
 
