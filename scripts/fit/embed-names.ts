@@ -4,8 +4,8 @@ import {
   downloadSize,
   isIntact,
   type HubFile,
-} from '@petbreed/server/recognition/download';
-import { ENCODERS, SIGLIP_CHECKPOINT_SIZE } from '@petbreed/server/recognition/encoders/files';
+} from '@petbreed/server/recognition/model/download';
+import { ENCODERS, SIGLIP_CHECKPOINT_SIZE } from '@petbreed/server/recognition/model/encoders/files';
 import { unit } from '@petbreed/server/recognition/vectors';
 import { progress } from '../command-line';
 import type { VectorCache } from './cache';

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { decodePhoto, inspectPhoto } from '@petbreed/server/recognition/decode';
-import { ENCODERS } from '@petbreed/server/recognition/encoders/files';
-import type { Encoders } from '@petbreed/server/recognition/encoders/open';
+import { ENCODERS } from '@petbreed/server/recognition/model/encoders/files';
+import type { Encoders } from '@petbreed/server/recognition/model/encoders/open';
 import { viewOf } from '@petbreed/server/recognition/view';
 import { progress } from '../command-line';
 import type { LabelledPhoto } from '../photos/labelled-photos';

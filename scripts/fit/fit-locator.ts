@@ -1,6 +1,6 @@
-import type { Encoders } from '@petbreed/server/recognition/encoders/open';
+import type { Encoders } from '@petbreed/server/recognition/model/encoders/open';
 import type { Linear } from '@petbreed/server/recognition/linear';
-import { PATCH_GRID, VIEW_SIDE } from '@petbreed/server/recognition/onnx/transformer';
+import { PATCH_GRID, VIEW_SIDE } from '@petbreed/server/recognition/model/onnx/transformer';
 import { scale } from '@petbreed/server/recognition/vectors';
 import sharp from 'sharp';
 import type { LabelledPhoto } from '../photos/labelled-photos';

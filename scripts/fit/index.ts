@@ -1,10 +1,10 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { showDownloadProgress } from '@petbreed/server/lib/download-progress';
-import { openEncoders } from '@petbreed/server/recognition/encoders/open';
+import { openEncoders } from '@petbreed/server/recognition/model/encoders/open';
 import { storeLinear } from '@petbreed/server/recognition/linear';
-import { prepareModel } from '@petbreed/server/recognition/prepare-model';
-import type { Head } from '@petbreed/server/recognition/recogniser';
+import { prepareModel } from '@petbreed/server/recognition/model/prepare';
+import type { Head } from '@petbreed/server/recognition/recognizer';
 import { readSettings } from '@petbreed/server/settings';
 import { runTool } from '../command-line';
 import { readLabelledPhotos } from '../photos/labelled-photos';

@@ -1,5 +1,5 @@
-import { DataType, Graph } from '@petbreed/server/recognition/onnx/graph';
-import { openModel } from '@petbreed/server/recognition/onnx/runtime';
+import { DataType, Graph } from '@petbreed/server/recognition/model/onnx/graph';
+import { openModel } from '@petbreed/server/recognition/model/onnx/runtime';
 import { concatenate, scale, splitRows } from '@petbreed/server/recognition/vectors';
 import { CholeskyDecomposition, Matrix as DenseMatrix } from 'ml-matrix';
 

@@ -4,13 +4,13 @@ import {
   SIGLIP_LAYOUT,
   SIGLIP_WIDTH,
   siglipBlocks,
-} from '@petbreed/server/recognition/encoders/siglip';
+} from '@petbreed/server/recognition/model/encoders/siglip';
 import { concatenate } from '@petbreed/server/recognition/vectors';
-import { readAffine } from '@petbreed/server/recognition/onnx/affine';
-import { DataType, Graph } from '@petbreed/server/recognition/onnx/graph';
-import { openSafetensors, type Weights } from '@petbreed/server/recognition/onnx/safetensors';
-import { openModel } from '@petbreed/server/recognition/onnx/runtime';
-import { Transformer } from '@petbreed/server/recognition/onnx/transformer';
+import { readAffine } from '@petbreed/server/recognition/model/onnx/affine';
+import { DataType, Graph } from '@petbreed/server/recognition/model/onnx/graph';
+import { openSafetensors, type Weights } from '@petbreed/server/recognition/model/onnx/safetensors';
+import { openModel } from '@petbreed/server/recognition/model/onnx/runtime';
+import { Transformer } from '@petbreed/server/recognition/model/onnx/transformer';
 
 /** SigLIP was trained on texts padded to this length, and pools the last position. */
 const TEXT_LENGTH = 64;

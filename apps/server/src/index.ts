@@ -6,7 +6,7 @@ import { HELP, readOptions } from './command-line';
 import { showDownloadProgress } from './lib/download-progress';
 import { listen } from './lib/listen';
 import { startRecognition } from './recognition/pool';
-import { prepareModel } from './recognition/prepare-model';
+import { prepareModel } from './recognition/model/prepare';
 import { readSettings, type Settings } from './settings';
 
 /**

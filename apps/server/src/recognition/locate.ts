@@ -1,6 +1,6 @@
 import type { Region } from 'sharp';
 import type { Picture } from './decode';
-import { PATCH_GRID } from './onnx/transformer';
+import { PATCH_GRID } from './model/onnx/transformer';
 
 /** The mean chance of "pet" around a patch, from which the patch counts as part of the animal. */
 const ANIMAL_FROM = 0.35;

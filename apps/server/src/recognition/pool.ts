@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import { decodePhoto, inspectPhoto, type Picture } from './decode';
 import { RecognitionError } from './errors';
-import { turnTelemetryOff } from './onnx/runtime';
+import { turnTelemetryOff } from './model/onnx/runtime';
 
 export interface Recognition {
   /** An aborted signal drops the photo only while it still waits. */

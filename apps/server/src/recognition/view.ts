@@ -1,6 +1,6 @@
 import type { Region } from 'sharp';
 import type { Picture } from './decode';
-import { VIEW_SIDE } from './onnx/transformer';
+import { VIEW_SIDE } from './model/onnx/transformer';
 import { sharp } from './sharp';
 
 /** What a model sees: the region, or the whole picture, squeezed into a square. Nothing is cut off. */

@@ -1,9 +1,9 @@
 import { workerData } from 'node:worker_threads';
-import { openEncoders } from './encoders/open';
+import { openEncoders } from './model/encoders/open';
 import head from './head.json';
 import type { WorkerSettings } from './pool';
-import { createRecogniser } from './recogniser';
+import { createRecognizer } from './recognizer';
 
 const { modelDir, threads } = workerData as WorkerSettings;
 
-export default createRecogniser(await openEncoders(modelDir, threads), head);
+export default createRecognizer(await openEncoders(modelDir, threads), head);

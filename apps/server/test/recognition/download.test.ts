@@ -5,7 +5,7 @@ import { readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { join } from 'node:path';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { prepareModel } from '../../src/recognition/prepare-model';
+import { prepareModel } from '../../src/recognition/model/prepare';
 import { scratchFolder } from '../support/server';
 
 const sha256 = (text: string) => createHash('sha256').update(text).digest('hex');

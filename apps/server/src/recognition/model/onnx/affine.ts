@@ -1,4 +1,4 @@
-import { concatenate, splitRows } from '../vectors';
+import { concatenate, splitRows } from '../../vectors';
 import type { Weights } from './safetensors';
 
 /** A layer's parameters. A dense layer's `weight` holds one row for each output, as in PyTorch. */

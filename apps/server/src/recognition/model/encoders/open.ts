@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { openModel } from '../onnx/runtime';
 import { PATCH_GRID, VIEW_SHAPE } from '../onnx/transformer';
-import { splitRows, unit } from '../vectors';
+import { splitRows, unit } from '../../vectors';
 import { ENCODERS } from './files';
 
 /** Each takes a view. The referee gives ImageNet's probabilities; the others, vectors of length 1. */

@@ -1,7 +1,7 @@
 import type { IdentifyResponse } from '@petbreed/contract';
 import { quickSureness, toAnswer, type BreedNames } from './answer';
 import type { Picture } from './decode';
-import type { Encoders } from './encoders/open';
+import type { Encoders } from './model/encoders/open';
 import { loadLinear, scoresOf, type StoredLinear } from './linear';
 import { closerRegion } from './locate';
 import { createReferee } from './referee';
@@ -26,7 +26,7 @@ const QUICK_SUFFICES = 0.9;
  * A small model finds the animal and answers the easy photos. A large one joins in for the rest,
  * and a third settles close calls between dogs.
  */
-export function createRecogniser(encoders: Encoders, head: Head) {
+export function createRecognizer(encoders: Encoders, head: Head) {
   const locator = loadLinear(head.locator);
   const quick = loadLinear(head.quick);
   const full = loadLinear(head.full);
