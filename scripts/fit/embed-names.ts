@@ -5,7 +5,10 @@ import {
   isIntact,
   type HubFile,
 } from '@petbreed/server/recognition/model/download';
-import { ENCODERS, SIGLIP_CHECKPOINT_SIZE } from '@petbreed/server/recognition/model/encoders/files';
+import {
+  ENCODERS,
+  SIGLIP_CHECKPOINT_SIZE,
+} from '@petbreed/server/recognition/model/encoders/files';
 import { unit } from '@petbreed/server/recognition/vectors';
 import { progress } from '../command-line';
 import type { VectorCache } from './cache';
