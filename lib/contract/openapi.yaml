@@ -64,7 +64,14 @@ components:
             type: object
             required: [name, confidence]
             properties:
-              name: { type: string, minLength: 1 }
+              name:
+                type: string
+                minLength: 1
+                maxLength: 80
+                description: >-
+                  A breed's English name or, for a dog, "Mixed Breed". When that is first, the
+                  other candidates are the breeds that the dog resembles, and each scores the
+                  chance of a mix times that breed's share of the breeds' scores.
               confidence: { type: number, minimum: 0, maximum: 1 }
     Failure:
       type: object

@@ -1,3 +1,4 @@
+import { identifyResponseSchema } from '@petbreed/contract';
 import type { RequestHandler } from 'express';
 import { receivePhoto } from '../lib/receive-photo';
 import { UploadBudget } from '../lib/upload-budget';
@@ -16,7 +17,7 @@ export function identify(recognition: Recognition, uploadTimeoutSeconds: number)
     req.socket.once('close', abort);
     try {
       const photo = await receivePhoto(req, res, share, uploadTimeoutSeconds);
-      res.json(await recognition.identify(photo, clientGone.signal));
+      res.json(identifyResponseSchema.parse(await recognition.identify(photo, clientGone.signal)));
     } finally {
       req.socket.off('close', abort);
       share.release();

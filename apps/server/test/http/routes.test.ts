@@ -64,6 +64,13 @@ test('an unexpected failure is logged without its data, and not shown to the cli
   expect((await sendPhoto(app.url, 'photo')).status).toBe(200);
 });
 
+test('an answer that breaks the contract is never sent', async () => {
+  const app = await startApp();
+  const candidates = [{ name: 'x'.repeat(81), confidence: 0.72 }];
+  app.identify.mockResolvedValue({ species: 'dog', candidates });
+  expectRefusal(await sendPhoto(app.url, 'photo'), 500, 'internal_error', /failed/);
+});
+
 test('the log has the outcome of each request, and nothing that the client wrote', async () => {
   const app = await startApp();
   const headers = { 'User-Agent': 'private', Cookie: 'private' };
