@@ -6,9 +6,11 @@ import { createBreedIndex } from './breed-index';
 import type { Breed } from './schema';
 
 export { createBreedIndex, type BreedIndex } from './breed-index';
+export { mixedBreed } from './mixed-breed';
 export { nameKey } from './names';
 export * from './schema';
 export { dogSizeClass } from './size';
+export { breedText } from './texts';
 
 // The tests hold the data to its schema, so the app does not parse it at each launch.
 const bundled = [...dogsAToC, ...dogsDToM, ...dogsNToZ, ...cats] as Breed[];

@@ -13,20 +13,24 @@ const range = z
   .strictObject({ min: z.number().positive(), max: z.number().positive() })
   .refine(({ min, max }) => min < max, 'min must be below max');
 
-export const breedSchema = z.strictObject({
-  id: slug,
-  species: speciesSchema,
+/** The words of an article, in one language. */
+export const breedTextSchema = z.strictObject({
   name: text,
   aliases: z.array(text),
   traits: text,
   temperament: z.array(text).min(3).max(4),
+  careTips: z.array(text).min(3).max(4),
+});
+
+export const breedSchema = breedTextSchema.extend({
+  id: slug,
+  species: speciesSchema,
   sizeClass: sizeClassSchema,
   weightKg: range,
   heightCm: range,
   lifespanYears: range,
   exercise: z.enum(['low', 'moderate', 'high']),
   coat: coatSchema,
-  careTips: z.array(text).min(3).max(4),
 });
 
 export const tipSchema = z.strictObject({
@@ -46,4 +50,7 @@ export type AgeBand = z.infer<typeof ageBandSchema>;
 export type TipCategory = z.infer<typeof tipCategorySchema>;
 export type Range = z.infer<typeof range>;
 export type Breed = z.infer<typeof breedSchema>;
+export type BreedText = z.infer<typeof breedTextSchema>;
+/** A page of the encyclopedia: a breed's, or the one on mixed-breed dogs, which has no figures. */
+export type Article = BreedText & Pick<Breed, 'id' | 'species'>;
 export type Tip = z.infer<typeof tipSchema>;

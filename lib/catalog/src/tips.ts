@@ -1,13 +1,13 @@
 import spanishTexts from '../data/tips.es.json' with { type: 'json' };
 import bundled from '../data/tips.json' with { type: 'json' };
+import { isSpanish } from './language';
 import type { Tip } from './schema';
 
-const translations: Record<string, Record<string, string>> = { es: spanishTexts };
+const spanish: Record<string, string> = spanishTexts;
 
 /** Sorted by id. The tests hold the file to that order and to its schema. */
 export const tips = bundled as readonly Tip[];
 
-/** The tip in a language such as "es" or "es-MX"; in English where there is no translation. */
 export function tipText(tip: Tip, language: string): string {
-  return translations[language.replace(/-.*/, '')]?.[tip.id] ?? tip.text;
+  return isSpanish(language) ? spanish[tip.id]! : tip.text;
 }
