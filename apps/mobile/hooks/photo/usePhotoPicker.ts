@@ -1,7 +1,13 @@
 import { useRef, useState } from 'react';
 
 import { useOnForeground } from '@/hooks/useOnForeground';
-import { hasAccess, pickPhoto, type PhotoProblem, type PhotoSource } from '@/lib/photoPicker';
+import {
+  hasAccess,
+  pickPhoto,
+  problemOf,
+  type PhotoProblem,
+  type PhotoSource,
+} from '@/lib/photoPicker';
 
 /**
  * Take photo and Choose photo, for any screen. `onPhoto` owns the temporary JPEG that it is given,
@@ -25,8 +31,8 @@ export function usePhotoPicker(onPhoto: (uri: string) => unknown) {
       const outcome = await pickPhoto(source, () => setPreparing(true));
       setProblem(outcome.problem);
       if (outcome.uri) await onPhoto(outcome.uri);
-    } catch {
-      setProblem('notKept');
+    } catch (error) {
+      setProblem(problemOf(error));
     } finally {
       open.current = false;
       setPreparing(false);

@@ -1,5 +1,7 @@
 import * as ImagePicker from 'expo-image-picker';
 
+import { UPLOAD_EDGE } from '@/lib/rules/photoSize';
+
 import { resizePhoto } from './resize';
 import { discardTemporary } from './temporary';
 
@@ -56,10 +58,27 @@ async function prepare(result: ImagePicker.ImagePickerResult): Promise<PickOutco
   const original = result.assets?.[0]?.uri;
   if (!original) return {};
   try {
-    return { uri: await resizePhoto(original) };
+    return { uri: await resizePhoto(original, UPLOAD_EDGE) };
   } catch {
     return { problem: 'unreadable' };
   } finally {
     discardTemporary(original);
   }
+}
+
+export class UnreadablePhotoError extends Error {}
+
+export const problemOf = (error: unknown): PhotoProblem =>
+  error instanceof UnreadablePhotoError ? 'unreadable' : 'notKept';
+
+/** Lends `keep` an upright JPEG of at most `longEdge` px, without the photo's metadata. */
+export async function withResizedPhoto<T>(
+  uri: string,
+  longEdge: number,
+  keep: (jpegUri: string) => Promise<T>,
+): Promise<T> {
+  const jpegUri = await resizePhoto(uri, longEdge).catch((cause: unknown) => {
+    throw new UnreadablePhotoError('The file could not be read as a photo.', { cause });
+  });
+  return keep(jpegUri).finally(() => discardTemporary(jpegUri));
 }

@@ -1,4 +1,5 @@
-const MAX_EDGE = 1024;
+/** The long edge of what is sent for analysis. */
+export const UPLOAD_EDGE = 1024;
 export const JPEG_QUALITY = 0.8;
 
 export interface Size {
@@ -6,9 +7,9 @@ export interface Size {
   height: number;
 }
 
-/** The size to upload: the same shape, at most `MAX_EDGE` on the long edge, never enlarged. */
-export function uploadSize({ width, height }: Size): Size {
-  const scale = Math.min(1, MAX_EDGE / Math.max(width, height));
+/** The same shape, at most `longEdge` on its long edge, and never enlarged. */
+export function uploadSize({ width, height }: Size, longEdge = UPLOAD_EDGE): Size {
+  const scale = Math.min(1, longEdge / Math.max(width, height));
   const scaled = (edge: number) => Math.max(1, Math.round(edge * scale));
   return { width: scaled(width), height: scaled(height) };
 }
