@@ -1,5 +1,13 @@
 import { describe, expect, test } from 'vitest';
-import { breeds, breedSchema, dogSizeClass, nameKey, type Breed } from '../src';
+import {
+  breeds,
+  breedSchema,
+  dogSizeClass,
+  getBreed,
+  nameKey,
+  sizeClassSchema,
+  type Breed,
+} from '../src';
 import { nameWords } from '../src/names';
 import { DOSE, repeated } from './text-checks';
 
@@ -12,9 +20,9 @@ const midWeight = ({ weightKg }: Breed) => (weightKg.min + weightKg.max) / 2;
 const catSizeClass = (kg: number) => (kg < 4 ? 'small' : kg < 6 ? 'medium' : 'large');
 
 describe('the list', () => {
-  test('holds 221 dogs and 44 cats', () => {
-    expect(ofSpecies('dog')).toHaveLength(221);
-    expect(ofSpecies('cat')).toHaveLength(44);
+  test('holds 236 dogs and 45 cats', () => {
+    expect(ofSpecies('dog')).toHaveLength(236);
+    expect(ofSpecies('cat')).toHaveLength(45);
   });
 
   test('fits the schema', () => {
@@ -49,9 +57,52 @@ describe('figures', () => {
     expect(dogSizeClass(kg)).toBe(sizeClass);
   });
 
-  test('size class agrees with the middle of the weight range', () => {
-    const rule = { dog: dogSizeClass, cat: catSizeClass };
-    expect(namesWhere((b) => b.sizeClass !== rule[b.species](midWeight(b)))).toEqual([]);
+  test.each([
+    ['small', ['beagle', 'basenji', 'pembroke-welsh-corgi']],
+    ['large', ['rottweiler', 'akita', 'standard-poodle', 'afghan-hound', 'saluki']],
+  ])('the breeds usually called %s are classed so', (sizeClass, ids) => {
+    expect(ids.filter((id) => getBreed(id)?.sizeClass !== sizeClass)).toEqual([]);
+  });
+
+  test('a size class is at most one step from that of the middle weight', () => {
+    const byWeight = { dog: dogSizeClass, cat: catSizeClass };
+    const step = (sizeClass) => sizeClassSchema.options.indexOf(sizeClass);
+    expect(
+      namesWhere((b) => Math.abs(step(b.sizeClass) - step(byWeight[b.species](midWeight(b)))) > 1),
+    ).toEqual([]);
+  });
+
+  test.each([
+    [/^An? (very )?(small|tiny)\b/, ['small']],
+    [/^An? ([\w-]+, )?medium-sized/, ['medium']],
+    [/^A (large|big),? /, ['large']],
+    [/^An? (very large|giant|huge|enormous|immense)\b/, ['large', 'giant']],
+  ])('an article that opens %s is classed %j', (opening, classes) => {
+    expect(namesWhere((b) => opening.test(b.traits))).not.toEqual([]);
+    expect(namesWhere((b) => opening.test(b.traits) && !classes.includes(b.sizeClass))).toEqual([]);
+  });
+
+  test.each([
+    ['small', 17],
+    ['medium', 16],
+    ['large', 15],
+    ['giant', 13],
+  ])('no %s dog is said to live usually past %d', (sizeClass, years) => {
+    expect(
+      namesWhere(
+        (b) => b.species === 'dog' && b.sizeClass === sizeClass && b.lifespanYears.max > years,
+      ),
+    ).toEqual([]);
+  });
+
+  test.each([
+    ['pug', 12],
+    ['caucasian-shepherd', 10],
+    ['belgian-malinois', 14],
+    ['pointer', 14],
+    ['german-wirehaired-pointer', 14],
+  ])("the %s's lifespan ends at %d, below its source's", (id, years) => {
+    expect(getBreed(id).lifespanYears.max).toBe(years);
   });
 
   // Wide bounds, to catch pounds or inches entered as kilograms or centimetres.
