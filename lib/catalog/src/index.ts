@@ -6,6 +6,7 @@ import { createBreedIndex } from './breed-index';
 import type { Breed } from './schema';
 
 export { createBreedIndex, type BreedIndex } from './breed-index';
+export * from './look';
 export { mixedBreed } from './mixed-breed';
 export { nameKey } from './names';
 export * from './schema';
