@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useRoom } from '@/hooks/layout/useRoom';
 import { themedStyles } from '@/hooks/layout/useTheme';
 import { openBreed } from '@/lib/navigation';
-import { articleOf } from '@/lib/rules/candidates';
+import { breedOf } from '@/lib/rules/candidates';
 import type { Candidate } from '@/lib/storedFormat';
 
 import { ResemblanceBar } from './ResemblanceBar';
@@ -19,7 +19,7 @@ export function BestMatch({ candidate, species }: { candidate: Candidate; specie
   const { t } = useTranslation();
   const styles = useStyles();
   const { largeText } = useRoom();
-  const breed = articleOf(candidate);
+  const breed = breedOf(candidate);
   const name = (
     <AppText role="heading" variant="hero" style={styles.shrink}>
       {candidate.name}

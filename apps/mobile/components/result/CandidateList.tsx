@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { useRoom } from '@/hooks/layout/useRoom';
 import { themedStyles } from '@/hooks/layout/useTheme';
-import { articleOf } from '@/lib/rules/candidates';
+import { breedOf } from '@/lib/rules/candidates';
 import type { Candidate } from '@/lib/storedFormat';
 
 import { ResemblanceBar } from './ResemblanceBar';
@@ -36,7 +36,7 @@ function CandidateRow({ candidate, lead }: { candidate: Candidate; lead?: boolea
   const { t } = useTranslation();
   const styles = useStyles();
   const { largeText } = useRoom();
-  const breed = articleOf(candidate);
+  const breed = breedOf(candidate);
   const details = (
     <>
       <View style={styles.details}>

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
-import { articleOf } from '@/lib/rules/candidates';
+import { breedOf } from '@/lib/rules/candidates';
 import type { Identification } from '@/lib/storedFormat';
-import { closePairOf, verdictOf } from '@/lib/rules/verdict';
+import { verdictOf } from '@/lib/rules/verdict';
 
 import { AtAGlance } from './AtAGlance';
 import { CandidateList } from './CandidateList';
-import { Comparison } from './Comparison';
 import { PhotoTips } from './Guidance';
 
 /** What lies between the verdict and the actions, for a cat or a dog. */
@@ -15,9 +14,8 @@ export function Findings({ record }: { record: Identification }) {
   const { t } = useTranslation();
   const { kind } = verdictOf(record);
   const [best, ...others] = record.candidates;
-  const article = articleOf(best);
-  const closePair = closePairOf(record);
-  const runnersUp = kind === 'match' && (
+  const article = breedOf(best);
+  const runnersUp = kind !== 'unsure' && (
     <CandidateList title={t('result.alsoLooksLike')} candidates={others} />
   );
 
@@ -26,15 +24,12 @@ export function Findings({ record }: { record: Identification }) {
       {kind === 'unsure' && (
         <CandidateList title={t('result.looksMostLike')} candidates={record.candidates} leading />
       )}
-      {/* A close second matters more to the reader than the winner's figures. */}
-      {closePair && runnersUp}
       {article && <AtAGlance breed={article} />}
       {kind === 'match' && !article && (
         <Notice icon="book-outline" message={t('result.noArticle.long')} />
       )}
-      {!closePair && runnersUp}
+      {runnersUp}
 
-      {closePair && <Comparison pair={closePair} />}
       {kind !== 'match' && <PhotoTips />}
     </>
   );

@@ -10,7 +10,7 @@ export function ResemblanceBar({ confidence, lead }: { confidence: number; lead?
     <View style={styles.track}>
       <View
         testID="resemblance-bar"
-        style={[styles.fill, lead && styles.lead, { width: `${percentOf(confidence)}%` }]}
+        style={[styles.fill, lead && styles.lead, { width: `${percentOf({ confidence })}%` }]}
       />
     </View>
   );

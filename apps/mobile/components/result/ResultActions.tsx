@@ -10,7 +10,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useSaveToHistory } from '@/hooks/identify/useResult';
 import { useSheet } from '@/hooks/layout/useSheet';
 import { petRoutes } from '@/lib/petRoutes';
-import { articleOf, articlesOf } from '@/lib/rules/candidates';
+import { breedOf, breedsOf } from '@/lib/rules/candidates';
 import { MAX_PETS } from '@/lib/rules/limits';
 import type { Identification } from '@/lib/storedFormat';
 import { useAppStore } from '@/store/appStore';
@@ -24,13 +24,13 @@ export function ResultActions({ record, species }: { record: Identification; spe
   const assignSheet = useSheet();
   const [refused, setRefused] = useState(false);
   const assignedTo = pets.find(({ id }) => id === record.petId);
-  const breeds = articlesOf(record);
+  const breeds = breedsOf(record.candidates);
 
   function createPet() {
     const full = pets.length >= MAX_PETS;
     setRefused(full);
     if (full) return;
-    const breed = articleOf(record.candidates[0]);
+    const breed = breedOf(record.candidates[0]);
     router.navigate(
       petRoutes.editor({
         species,

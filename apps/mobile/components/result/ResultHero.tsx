@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { PhotoBackdrop, WholePhoto } from '@/components/ui/WholePhoto';
 import type { PhotoFrame } from '@/hooks/photo/usePhotoFrame';
 import { themedStyles } from '@/hooks/layout/useTheme';
-import type { Verdict } from '@/lib/rules/verdict';
+import { isSure, type Verdict } from '@/lib/rules/verdict';
 
 import { BestMatch } from './BestMatch';
 import { headline } from './verdictText';
@@ -44,7 +44,7 @@ export function ResultHero({ verdict, photoUri, frame }: ResultHeroProps) {
             )}
           </View>
         )}
-        {verdict.kind === 'match' ? (
+        {isSure(verdict) ? (
           <BestMatch candidate={verdict.best} species={verdict.species} />
         ) : (
           <>

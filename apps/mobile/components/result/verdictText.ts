@@ -11,10 +11,10 @@ export function headline(t: TFunction, verdict: Verdict): string {
 }
 
 export const percentText = (t: TFunction, { confidence }: Candidate) =>
-  t('result.percent', { percent: percentOf(confidence) });
+  t('result.percent', { percent: percentOf({ confidence }) });
 
 export const resemblanceText = (t: TFunction, { confidence }: Candidate) =>
-  t(`result.resemblance.${resemblanceOf(confidence)}`);
+  t(`result.resemblance.${resemblanceOf(percentOf({ confidence }))}`);
 
 export const spokenCandidate = (t: TFunction, candidate: Candidate) =>
   [candidate.name, percentText(t, candidate), resemblanceText(t, candidate)].join(', ');

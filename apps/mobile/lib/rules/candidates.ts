@@ -1,10 +1,18 @@
-import { getBreed, matchBreed, nameKey, type Breed } from '@petbreed/catalog';
-import type { IdentifyResponse } from '@petbreed/contract';
+import { getBreed, matchBreed, nameKey, type Breed, type Species } from '@petbreed/catalog';
+import { MIXED_BREED_NAME, type IdentifyResponse } from '@petbreed/contract';
 
-import type { Candidate, Identification } from '../storedFormat';
+import type { Candidate } from '../storedFormat';
 
 const MIN_CONFIDENCE = 0.1;
 const MAX_CANDIDATES = 3;
+const HOUSE_CAT_IDS = ['domestic-shorthair', 'domestic-longhair'];
+
+function named(species: Species, name: string): Omit<Candidate, 'confidence'> {
+  const breed = matchBreed(species, name);
+  if (breed) return { breedId: breed.id, name: breed.name };
+  const mix = nameKey(name) === nameKey(MIXED_BREED_NAME);
+  return { breedId: null, name: mix ? MIXED_BREED_NAME : name.trim() };
+}
 
 /** What is shown of a reply: no weak names, each breed once at its best score, best first. */
 export function shortlist({ species, candidates }: IdentifyResponse): Candidate[] {
@@ -15,19 +23,21 @@ export function shortlist({ species, candidates }: IdentifyResponse): Candidate[
 
   const distinct = new Map<string, Candidate>();
   for (const { name, confidence } of ranked) {
-    const breed = matchBreed(species, name);
-    const shownName = breed?.name ?? name.trim();
-    const key = nameKey(shownName);
-    if (!distinct.has(key))
-      distinct.set(key, { breedId: breed?.id ?? null, name: shownName, confidence });
+    const candidate = { ...named(species, name), confidence };
+    const key = nameKey(candidate.name);
+    if (!distinct.has(key)) distinct.set(key, candidate);
   }
   return [...distinct.values()].slice(0, MAX_CANDIDATES);
 }
 
-/** A candidate's article. A saved record may name a breed that the catalogue no longer has. */
-export const articleOf = (candidate: Candidate | undefined): Breed | undefined =>
+/** A dog of no breed. A cat of no breed is a house cat, which the catalogue lists as a breed. */
+export const isMix = ({ name }: Candidate) => name === MIXED_BREED_NAME;
+
+export const isHouseCat = ({ breedId }: Candidate) => HOUSE_CAT_IDS.includes(breedId ?? '');
+
+/** None for a mix, or for a name that the catalogue lacks or no longer has. */
+export const breedOf = (candidate: Candidate | undefined): Breed | undefined =>
   candidate?.breedId ? getBreed(candidate.breedId) : undefined;
 
-/** The articles of the candidates that have one, best first. Only these can be a pet's breed. */
-export const articlesOf = ({ candidates }: Pick<Identification, 'candidates'>): Breed[] =>
-  candidates.flatMap((candidate) => articleOf(candidate) ?? []);
+export const breedsOf = (candidates: Candidate[]): Breed[] =>
+  candidates.flatMap((candidate) => breedOf(candidate) ?? []);

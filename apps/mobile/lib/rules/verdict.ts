@@ -1,39 +1,60 @@
-import type { Breed, Species } from '@petbreed/catalog';
+import type { Species } from '@petbreed/catalog';
 
-import { articleOf } from './candidates';
 import type { Candidate, Identification } from '../storedFormat';
+import { breedOf, isHouseCat, isMix } from './candidates';
 
-const STRONG = 0.8;
-const SURE = 0.5;
-const SOME = 0.25;
-const CLOSE_POINTS = 20;
+// Limits are on the figure that is shown, so that the words can never disagree with it.
+const STRONG = 80;
+const SURE = 50;
+const SOME = 25;
+/** No photo can make a breed certain. */
+const MOST = 99;
+
+/** An answer that leads with one figure. `listed` are the candidates to show under it. */
+export interface SureVerdict {
+  kind: 'match' | 'mix' | 'houseCat';
+  species: Species;
+  best: Candidate;
+  percent: number;
+  listed: Candidate[];
+}
 
 export type Verdict =
-  | { kind: 'none' }
+  | SureVerdict
+  | { kind: 'unsure'; species: Species; best: Candidate; listed: Candidate[] }
   | { kind: 'noBreed'; species: Species }
-  | { kind: 'match' | 'unsure'; species: Species; best: Candidate };
+  | { kind: 'none' };
 
-type Answer = Pick<Identification, 'species' | 'candidates'>;
+export type Answer = Pick<Identification, 'species' | 'candidates'>;
 
-export function verdictOf({ species, candidates: [best] }: Answer): Verdict {
+export const percentOf = ({ confidence }: Pick<Candidate, 'confidence'>) =>
+  Math.min(MOST, Math.round(confidence * 100));
+
+export function resemblanceOf(percent: number) {
+  if (percent >= STRONG) return 'strong';
+  if (percent >= SURE) return 'good';
+  return percent >= SOME ? 'some' : 'slight';
+}
+
+export function verdictOf({ species, candidates }: Answer): Verdict {
   if (species === 'none') return { kind: 'none' };
+  const [best, ...others] = candidates;
   if (!best) return { kind: 'noBreed', species };
-  return { kind: best.confidence >= SURE ? 'match' : 'unsure', species, best };
+
+  // The two house cats differ only in coat, so a score split between them is one answer.
+  const agreeing = isHouseCat(best) ? candidates.filter(isHouseCat) : [best];
+  const percent = Math.min(
+    MOST,
+    agreeing.reduce((sum, candidate) => sum + percentOf(candidate), 0),
+  );
+  if (percent < SURE) return { kind: 'unsure', species, best, listed: candidates };
+
+  const kind = isMix(best) ? 'mix' : isHouseCat(best) ? 'houseCat' : 'match';
+  return { kind, species, best, percent, listed: agreeing.length > 1 ? candidates : others };
 }
 
-/** Never 100: no photo can make a breed certain. */
-export const percentOf = (confidence: number) => Math.min(99, Math.round(confidence * 100));
+export const isSure = (verdict: Verdict): verdict is SureVerdict => 'percent' in verdict;
 
-export function resemblanceOf(confidence: number) {
-  if (confidence >= STRONG) return 'strong';
-  if (confidence >= SURE) return 'good';
-  return confidence >= SOME ? 'some' : 'slight';
-}
-
-/** The top two breeds, when their scores are close enough that they are worth telling apart. */
-export function closePairOf({ candidates: [first, second] }: Answer): [Breed, Breed] | undefined {
-  if (!first || !second) return undefined;
-  const [a, b] = [articleOf(first), articleOf(second)];
-  const close = percentOf(first.confidence) - percentOf(second.confidence) <= CLOSE_POINTS;
-  return a && b && close ? [a, b] : undefined;
-}
+/** The breed that Create pet and Assign start from. `null` is Mixed/Unknown: doubt names no breed. */
+export const suggestedBreedId = (verdict: Verdict): string | null =>
+  (isSure(verdict) && breedOf(verdict.best)?.id) || null;
