@@ -6,17 +6,18 @@ import { Screen } from '@/components/ui/Screen';
 import { useRoom } from '@/hooks/layout/useRoom';
 import { useNow } from '@/hooks/care/useNow';
 import { usePets } from '@/hooks/care/usePetRecords';
-import { formatDate } from '@/lib/rules/dates';
+import { useFormats } from '@/hooks/useFormats';
 
 export default function TodayScreen() {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const formats = useFormats();
   const now = useNow();
   const pets = usePets();
   const dateStyle = useRoom().largeText ? 'date' : 'weekday';
   return (
     <Screen
       title={t('common.tabs.today')}
-      subtitle={formatDate(now, i18n.language, dateStyle)}
+      subtitle={formats[dateStyle](now)}
       layout={pets.length > 0 ? 'fixed' : 'scroll'}
     >
       {pets.length > 0 ? (

@@ -5,7 +5,8 @@ import { Platform, View } from 'react-native';
 
 import { useToday } from '@/hooks/care/useNow';
 import { useTheme } from '@/hooks/layout/useTheme';
-import { formatDate, toClockTime, toInstant, toIsoDate } from '@/lib/rules/dates';
+import { useFormats } from '@/hooks/useFormats';
+import { toClockTime, toInstant, toIsoDate } from '@/lib/rules/dates';
 
 import type { DateControlProps } from './controls';
 import { useFieldStyles } from './Field';
@@ -17,7 +18,8 @@ const limit = (date: string | undefined, time: string) =>
 /** A dialog on Android, and on iOS a wheel that unfolds below the field. */
 export function DateControl(props: DateControlProps) {
   const { label, mode, value, onChange, earliest, latest, invalid, beside } = props;
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const formats = useFormats();
   const { colors } = useTheme();
   const shared = useFieldStyles();
   const today = useToday();
@@ -47,7 +49,7 @@ export function DateControl(props: DateControlProps) {
       <View style={shared.line}>
         <ValueButton
           label={label}
-          text={value ? formatDate(instant, i18n.language, mode) : t('forms.chooseDate')}
+          text={value ? formats[mode](instant) : t('forms.chooseDate')}
           icon={mode === 'date' ? 'calendar-outline' : 'time-outline'}
           empty={!value}
           invalid={invalid}
@@ -60,7 +62,7 @@ export function DateControl(props: DateControlProps) {
           {...picker}
           testID="date-picker"
           display="spinner"
-          locale={i18n.language}
+          locale={formats.locale}
           themeVariant="dark"
           textColor={colors.text}
         />

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { themedStyles } from '@/hooks/layout/useTheme';
+import { useFormats } from '@/hooks/useFormats';
 import { weightLimits } from '@/lib/rules/forms/entryForm';
 import type { Problem } from '@/lib/rules/forms/fields';
 import { MAX_AGE_YEARS, MAX_LENGTH, REPEAT_EVERY } from '@/lib/rules/limits';
@@ -19,7 +20,8 @@ export interface FieldProps {
 
 /** A text-valued field of the surrounding form, with its error in words. */
 export function useField(name: string) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const { locale } = useFormats();
   const { units } = useSettings();
   const { field, fieldState } = useController<Record<string, string>>({ name });
   const problem = fieldState.error?.message as Problem | undefined;
@@ -30,8 +32,8 @@ export function useField(name: string) {
     ...MAX_LENGTH,
     years: MAX_AGE_YEARS,
     repeats: REPEAT_EVERY.max,
-    lightest: formatNumber(min, i18n.language, 2),
-    heaviest: formatNumber(max, i18n.language, 2),
+    lightest: formatNumber(min, locale, 2),
+    heaviest: formatNumber(max, locale, 2),
     units,
   };
   return { ...field, error: t(`forms.problem.${problem}`, limits) };

@@ -11,6 +11,7 @@ import type { EditorProps } from '@/components/pets/PetRoute';
 import { goBack } from '@/components/ui/IconButton';
 import { useToday } from '@/hooks/care/useNow';
 import { useSheet } from '@/hooks/layout/useSheet';
+import { useFormats } from '@/hooks/useFormats';
 import { entryForm, type EntryFields } from '@/lib/rules/forms/entryForm';
 import { ENTRY_TYPES, type HealthEntry } from '@/lib/storedFormat';
 import { offersScheduleNext } from '@/lib/rules/reminders';
@@ -21,8 +22,8 @@ import { useSettings } from '@/store/settings';
 import { ScheduleNextSheet } from './ScheduleNextSheet';
 
 export function EntryEditor({ pet, id, saved }: EditorProps<HealthEntry>) {
-  const { t, i18n } = useTranslation();
-  const { language } = i18n;
+  const { t } = useTranslation();
+  const { locale } = useFormats();
   const { units } = useSettings();
   const today = useToday();
   const scheduleNext = useSheet<HealthEntry>(goBack);
@@ -30,12 +31,12 @@ export function EntryEditor({ pet, id, saved }: EditorProps<HealthEntry>) {
   const firstType = saved?.type ?? ENTRY_TYPES.find((type) => type === asked) ?? 'vaccination';
 
   const form = useForm({
-    resolver: zodResolver(entryForm({ today, units, language, savedKg: saved?.weightKg })),
+    resolver: zodResolver(entryForm({ today, units, locale, savedKg: saved?.weightKg })),
     defaultValues: {
       type: firstType,
       title: saved?.title ?? t(`health.types.${firstType}`),
       date: saved?.date ?? today,
-      weight: saved?.weightKg ? formatWeightValue(saved.weightKg, units, language) : '',
+      weight: saved?.weightKg ? formatWeightValue(saved.weightKg, units, locale) : '',
       notes: saved?.notes ?? '',
     },
   });

@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { useCareText } from '@/hooks/care/useCareText';
 import { useTextStyle } from '@/hooks/layout/useTextStyle';
 import { themedStyles, useTheme } from '@/hooks/layout/useTheme';
+import { useFormats } from '@/hooks/useFormats';
 import type { Weighing } from '@/lib/rules/log';
 import { formatNumber } from '@/lib/rules/units';
 import { plotWeights } from '@/lib/rules/weightChart';
@@ -20,7 +21,8 @@ const MAX_DOTS = 40;
 
 /** `weighings` is oldest first, and not empty. */
 export function WeightChart({ weighings }: { weighings: Weighing[] }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const { locale } = useFormats();
   const styles = useStyles();
   const { colors } = useTheme();
   const { units } = useSettings();
@@ -44,7 +46,7 @@ export function WeightChart({ weighings }: { weighings: Weighing[] }) {
       <View style={[styles.axis, { height }]}>
         {ticks.map(({ value }) => (
           <AppText key={value} variant="caption" color="quiet">
-            {formatNumber(value, i18n.language, 3)} {units}
+            {formatNumber(value, locale, 3)} {units}
           </AppText>
         ))}
       </View>

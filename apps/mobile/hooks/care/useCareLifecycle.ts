@@ -8,6 +8,7 @@ import { showToast } from '@/lib/toast';
 import { find, useAppStore } from '@/store/appStore';
 import { resumeDraft } from '@/store/formDraft';
 import { onNotificationTap, rescheduleNotifications } from '@/store/notifications';
+import { refreshRegion } from '@/store/region';
 
 function openPet(petId: string) {
   if (find('pets', petId)) router.navigate(petRoutes.profile(petId));
@@ -16,6 +17,7 @@ function openPet(petId: string) {
 
 /** Mount it beside the root navigator, once the store has loaded: it navigates as it starts. */
 export function useCareLifecycle() {
+  useOnForeground(refreshRegion);
   useOnForeground(rescheduleNotifications);
 
   useEffect(() => {

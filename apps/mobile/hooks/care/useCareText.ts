@@ -1,8 +1,10 @@
 import { getBreed } from '@petbreed/catalog';
 import { useTranslation } from 'react-i18next';
 
+import { useBreedText } from '@/hooks/useBreedText';
+import { useFormats } from '@/hooks/useFormats';
 import { ageOn } from '@/lib/rules/age';
-import { dayNumber, formatDate, toIsoDate } from '@/lib/rules/dates';
+import { dayNumber, toIsoDate } from '@/lib/rules/dates';
 import type { Pet, Reminder } from '@/lib/storedFormat';
 import { isOverdue } from '@/lib/rules/reminders';
 import { formatWeight } from '@/lib/rules/units';
@@ -12,15 +14,19 @@ const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
 
 /** Puts pets and their records into words, in the user's language and units. */
 export function useCareText() {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { units } = useSettings();
-  const date = (when: string | number) => formatDate(when, i18n.language);
+  const { locale, date, time } = useFormats();
+  const textOf = useBreedText();
 
   return {
     date,
-    weight: (kg: number) => formatWeight(kg, units, i18n.language),
+    weight: (kg: number) => formatWeight(kg, units, locale),
 
-    breed: ({ breedId }: Pet) => getBreed(breedId ?? '')?.name ?? t('pets.mixed'),
+    breed({ breedId }: Pick<Pet, 'breedId'>) {
+      const breed = getBreed(breedId ?? '');
+      return breed ? textOf(breed).name : t('pets.mixed');
+    },
 
     age({ birthday }: Pet, today: string) {
       if (!birthday) return undefined;
@@ -32,7 +38,7 @@ export function useCareText() {
       const { dueAt } = reminder;
       const nearDay = NEAR_DAYS[dayNumber(toIsoDate(dueAt)) - dayNumber(toIsoDate(now)) + 1];
       const day = nearDay ? t(`reminders.day.${nearDay}`) : date(dueAt);
-      const when = `${day}, ${formatDate(dueAt, i18n.language, 'time')}`;
+      const when = `${day}, ${time(dueAt)}`;
       if (!isOverdue(reminder, now)) return when;
       return t('reminders.overdue', { when: nearDay ? when : day });
     },

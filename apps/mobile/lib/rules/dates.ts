@@ -49,7 +49,8 @@ export function addMonths(isoDate: string, months: number, day = dateParts(isoDa
 const STYLES = {
   date: { day: 'numeric', month: 'short', year: 'numeric' },
   weekday: { weekday: 'long', day: 'numeric', month: 'long' },
-  time: { hour: 'numeric', minute: '2-digit' },
+  time12: { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
+  time24: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 const formatters = new Map<string, Intl.DateTimeFormat>();
@@ -57,15 +58,22 @@ const formatters = new Map<string, Intl.DateTimeFormat>();
 /** Formats a timestamp or a calendar date in local time. */
 export function formatDate(
   when: number | string,
-  language: string,
+  locale: string,
   style: keyof typeof STYLES = 'date',
 ): string {
   // A formatter keeps the zone that it was built in. So these are built in UTC and given the
   // local clock reading, which stays right when the phone travels.
-  const key = `${language} ${style}`;
+  const key = `${locale} ${style}`;
   const formatter =
-    formatters.get(key) ?? new Intl.DateTimeFormat(language, { ...STYLES[style], timeZone: 'UTC' });
+    formatters.get(key) ?? new Intl.DateTimeFormat(locale, { ...STYLES[style], timeZone: 'UTC' });
   formatters.set(key, formatter);
   const instant = typeof when === 'string' ? toInstant(when) : when;
   return formatter.format(instant - new Date(instant).getTimezoneOffset() * 60_000);
 }
+
+const countsTo24 = (locale: string) =>
+  !new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions().hour12;
+
+/** Where the phone's clock setting is not known, the locale's custom stands in. */
+export const formatTime = (instant: number, locale: string, uses24hourClock: boolean | null) =>
+  formatDate(instant, locale, (uses24hourClock ?? countsTo24(locale)) ? 'time24' : 'time12');

@@ -14,20 +14,20 @@ export function parseDecimal(text: string): number | null {
 // Building a formatter is slow on phones, and lists format a number in every row.
 const formatters = new Map<string, Intl.NumberFormat>();
 
-export function formatNumber(value: number, language: string, maximumFractionDigits: number) {
-  const key = `${language} ${maximumFractionDigits}`;
+export function formatNumber(value: number, locale: string, maximumFractionDigits: number) {
+  const key = `${locale} ${maximumFractionDigits}`;
   const formatter =
     formatters.get(key) ??
-    new Intl.NumberFormat(language, { maximumFractionDigits, useGrouping: false });
+    new Intl.NumberFormat(locale, { maximumFractionDigits, useGrouping: false });
   formatters.set(key, formatter);
   return formatter.format(value);
 }
 
 /** A weight without its unit: to the gram below 1, where a kitten's gain is counted in grams. */
-export function formatWeightValue(kg: number, units: Units, language: string) {
+export function formatWeightValue(kg: number, units: Units, locale: string) {
   const value = fromKg(kg, units);
-  return formatNumber(value, language, value < 1 ? 3 : 2);
+  return formatNumber(value, locale, value < 1 ? 3 : 2);
 }
 
-export const formatWeight = (kg: number, units: Units, language: string) =>
-  `${formatWeightValue(kg, units, language)} ${units}`;
+export const formatWeight = (kg: number, units: Units, locale: string) =>
+  `${formatWeightValue(kg, units, locale)} ${units}`;

@@ -14,15 +14,15 @@ export const weightLimits = (units: Units) => ({
 interface Context {
   today: string;
   units: Units;
-  language: string;
+  locale: string;
   /** The weight of the entry that is being edited. */
   savedKg?: number | null;
 }
 
-export function entryForm({ today, units, language, savedKg }: Context) {
+export function entryForm({ today, units, locale, savedKg }: Context) {
   function readKg(text: string) {
     // The field shows a rounded figure. Left alone, it must not round what is stored.
-    if (savedKg && text === formatWeightValue(savedKg, units, language)) return savedKg;
+    if (savedKg && text === formatWeightValue(savedKg, units, locale)) return savedKg;
     const value = parseDecimal(text);
     return value === null ? null : toKg(value, units);
   }

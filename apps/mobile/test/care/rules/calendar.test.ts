@@ -56,7 +56,7 @@ describe.each([
   test('dates and times are shown as the local calendar and clock read', () => {
     expect(dates.formatDate('2024-03-01', 'en')).toBe('Mar 1, 2024');
     expect(dates.formatDate(at('2024-07-01 23:30'), 'en')).toBe('Jul 1, 2024');
-    expect(dates.formatDate(at('2024-07-01 23:30'), 'es', 'time')).toBe('23:30');
+    expect(dates.formatTime(at('2024-07-01 23:30'), 'es', null)).toBe('23:30');
   });
 
   test('Done moves to the first future step, and keeps the time of day', () => {

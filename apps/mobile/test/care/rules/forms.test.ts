@@ -11,7 +11,7 @@ const monthly = aReminder({ dueAt: at('2027-03-31 09:00'), repeatUnit: 'month' }
 
 const FORMS = {
   pet: [petForm(today), petValues(aPet())],
-  entry: [entryForm({ today, units: 'kg', language: 'en' }), { ...anEntry(), weight: '' }],
+  entry: [entryForm({ today, units: 'kg', locale: 'en' }), { ...anEntry(), weight: '' }],
   reminder: [reminderForm(), reminderValues(monthly)],
   moment: [momentForm(today), aMoment()],
 } as const;

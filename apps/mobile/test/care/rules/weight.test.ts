@@ -13,7 +13,7 @@ const anyUnits = fc.constantFrom('kg', 'lb');
 const check = (property: fc.IProperty<any>) => fc.assert(property, { seed: 5, numRuns: 300 });
 
 function enter(weight: string, context: object = {}) {
-  const form = entryForm({ today, units: 'kg', language: 'en', ...context });
+  const form = entryForm({ today, units: 'kg', locale: 'en', ...context });
   const { data, error } = form.safeParse({
     type: 'weight',
     date: today,
@@ -56,10 +56,10 @@ test('an edit that leaves the weight alone keeps it exactly: 0.455 kg survives l
     anyKg,
     anyUnits,
     fc.constantFrom('en', 'es'),
-    (savedKg, units, language) => {
-      const shown = formatWeightValue(savedKg, units, language);
+    (savedKg, units, locale) => {
+      const shown = formatWeightValue(savedKg, units, locale);
       expect(parseDecimal(shown)).toBeCloseTo(fromKg(savedKg, units), 1);
-      expect(enter(shown, { units, language, savedKg })).toBe(savedKg);
+      expect(enter(shown, { units, locale, savedKg })).toBe(savedKg);
     },
   );
   fc.assert(property, {
