@@ -66,9 +66,11 @@ const reminderSchema = z.object({
   type: z.enum(REMINDER_TYPES),
   title: z.string(),
   dueAt: timestamp,
-  /** The day of the month that was meant, which a short month or a snooze must not move. */
+  /** The date of this turn, which `dueAt` no longer tells in another time zone. 0.1.0 had none. */
+  anchorDate: isoDate.optional(),
+  /** The day of the month that was meant, which a short month must not move. */
   anchorDay: z.int().min(1).max(31),
-  /** Likewise the time of day, as "09:30", which a clock change or a snooze must not move. */
+  /** The time of day that was meant, as "09:30", which a clock change must not move. */
   anchorTime: clockTime,
   repeatUnit: z.enum(REPEAT_UNITS),
   repeatEvery: z.int().min(1),
