@@ -14,4 +14,4 @@ export const eraseAllData = () =>
     useAppStore.setState({ ...noRecords(), photosToDelete: all('photosToDelete'), unreadable: 0 });
     await deleteNotedPhotos();
     sweepTemporaries();
-  }).finally(reconcileNotifications);
+  }).finally(() => void reconcileNotifications());

@@ -4,7 +4,13 @@ import { useController, useFormContext, useFormState } from 'react-hook-form';
 import { Platform } from 'react-native';
 
 import { usePhotoPicker } from '@/hooks/photo/usePhotoPicker';
-import { discardTemporary, type PhotoProblem, type PhotoSource } from '@/lib/photoPicker';
+import {
+  discardTemporary,
+  problemOf,
+  withResizedPhoto,
+  type PhotoProblem,
+  type PhotoSource,
+} from '@/lib/photoPicker';
 import type { FormDraft } from '@/lib/storedFormat';
 import { keepingDraft, takeResumedDraft } from '@/store/formDraft';
 import { borrowPhoto } from '@/store/photos';
@@ -21,7 +27,7 @@ export function usePhotoField() {
 
   async function accept(temporaryUri: string) {
     try {
-      const { name, release } = await borrowPhoto(temporaryUri);
+      const { name, release } = await withResizedPhoto(temporaryUri, 1024, borrowPhoto);
       releases.current.push(release);
       field.onChange(name);
       if (isSubmitted) void form.trigger();
@@ -42,7 +48,7 @@ export function usePhotoField() {
   });
 
   useEffect(() => {
-    resume().then(setResumeProblem, () => setResumeProblem('notKept'));
+    resume().then(setResumeProblem, (error) => setResumeProblem(problemOf(error)));
     const held = releases.current;
     return () => held.forEach((release) => release());
   }, []);
