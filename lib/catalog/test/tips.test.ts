@@ -10,7 +10,7 @@ import {
   type Tip,
 } from '../src';
 import { tips, tipText } from '../src/tips';
-import { DOSE, repeated } from './text-checks';
+import { DOSE, repeated, SPAIN_ONLY } from './text-checks';
 
 const FIELDS = ['species', 'sizeClass', 'ageBand', 'coat'] as const;
 type Profile = Record<(typeof FIELDS)[number], string>;
@@ -97,6 +97,10 @@ describe('languages', () => {
     expect(Object.keys(spanishTexts)).toEqual(tips.map((tip) => tip.id));
     expect(repeated(Object.values(spanishTexts))).toEqual([]);
     expect(idsWhere((tip) => tipText(tip, 'es') === tip.text)).toEqual([]);
+  });
+
+  test('the Spanish suits Latin America too', () => {
+    expect(idsWhere((tip) => SPAIN_ONLY.test(tipText(tip, 'es')))).toEqual([]);
   });
 
   test('a regional tag gets its language, and any other language gets English', () => {
