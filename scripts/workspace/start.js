@@ -36,7 +36,7 @@ export async function startAppAndServer(serverEntry, expoArgs) {
   const HOST = process.env.HOST || '0.0.0.0';
   const PORT = process.env.PORT || '8787';
   const LOG_LEVEL = process.env.LOG_LEVEL || 'warn';
-  // Each core's worker takes 400 MB, and one person sends one photo at a time.
+  // Each core's worker holds a copy of the model, and one person sends one photo at a time.
   const CORES = process.env.CORES || '2';
   await checkPortIsFree(HOST, Number(PORT));
 
