@@ -14,10 +14,12 @@ interface DisclaimerProps {
   species?: Species;
   /** As a stack screen's footer, where it never scrolls away. */
   pinned?: boolean;
+  /** Beside a result, it also says what a photo cannot prove. */
+  aboutPhoto?: boolean;
 }
 
-/** The one wording. It has no way to be dismissed or cut short. */
-export function Disclaimer({ species, pinned }: DisclaimerProps) {
+/** It has no way to be dismissed or cut short. */
+export function Disclaimer({ species, pinned, aboutPhoto }: DisclaimerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { space } = useTheme();
@@ -35,7 +37,7 @@ export function Disclaimer({ species, pinned }: DisclaimerProps) {
     >
       {!narrow && <Icon name="medkit-outline" />}
       <AppText variant="caption" style={styles.text}>
-        {t('disclaimer.text')}
+        {t(aboutPhoto ? 'disclaimer.photo' : 'disclaimer.text')}
         {'\n'}
         <AppText variant="captionBold" color="accent" style={styles.link}>
           {t('disclaimer.link')}
