@@ -4,7 +4,6 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
@@ -12,7 +11,7 @@ import { goBack } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useSheet } from '@/hooks/layout/useSheet';
-import { themedStyles, useTheme } from '@/hooks/layout/useTheme';
+import { themedStyles } from '@/hooks/layout/useTheme';
 
 import { SaveGate } from './saveGate';
 
@@ -40,8 +39,6 @@ export function FormScreen<Values extends FieldValues, Fields>(
   const { title, subtitle, form, onSave, deletion, children } = props;
   const { t } = useTranslation();
   const styles = useStyles();
-  const { space } = useTheme();
-  const { bottom } = useSafeAreaInsets();
   const navigation = useNavigation();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const [failed, setFailed] = useState(false);
@@ -69,7 +66,7 @@ export function FormScreen<Values extends FieldValues, Fields>(
   }
 
   const footer = (
-    <View style={[styles.footer, { paddingBottom: Math.max(bottom, space.md) }]}>
+    <View style={styles.footer}>
       {failed && <Notice tone="danger" message={t('common.saveFailed')} />}
       <Button
         label={t('common.save')}
@@ -123,7 +120,7 @@ const useStyles = themedStyles(({ colors, space }) => ({
   footer: {
     gap: space.md,
     paddingHorizontal: space.lg,
-    paddingTop: space.md,
+    paddingVertical: space.md,
     borderTopWidth: 1,
     borderColor: colors.hairline,
   },
