@@ -61,7 +61,11 @@ export async function openApp(page: Page, path = '/', start: Start = {}) {
   );
   await page.goto(path);
   await expect(page.getByRole('heading').first()).toBeVisible();
+  await tapsResumed(page);
 }
+
+/** A new screen or sheet takes no taps at first. Locators wait by themselves; `page.mouse` does not. */
+export const tapsResumed = (page: Page) => expect(page.getByTestId('tap-shield')).toHaveCount(0);
 
 export const storedRecords = (page: Page, collection: string): Promise<any[]> =>
   page.evaluate(

@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { expectAccessible } from '../support/access';
-import { button, openApp } from '../support/app';
+import { button, openApp, tapsResumed } from '../support/app';
 import { identifyAs, verdict } from '../support/identify';
 import { pickPhoto, plainJpeg } from '../support/photos';
 import { answerWith, REPLIES } from '../support/replies';
@@ -28,6 +28,7 @@ const disclaimer = (page: Page) => page.getByTestId('disclaimer');
 /** Every line of it is whole, inside the window, and the topmost thing at its place. */
 async function expectInPlainSight(page: Page, line: RegExp, textScale: number) {
   await expect(disclaimer(page)).toBeInViewport({ ratio: 1 });
+  await tapsResumed(page);
   const text = disclaimer(page).getByText(line);
   await expect(text).toHaveCSS('font-size', `${FONT_SIZE * textScale}px`);
   const covered = await text.evaluate((element) => {

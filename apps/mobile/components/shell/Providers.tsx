@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { TapShield } from '@/components/ui/TapShield';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { theme } from '@/constants/theme';
 
@@ -33,6 +34,7 @@ export function Providers({ children }: { children: ReactNode }) {
             <StatusBar style="light" />
             {children}
             <ToastHost />
+            <TapShield />
           </KeyboardProvider>
         </ThemeProvider>
       </QueryClientProvider>

@@ -1,18 +1,23 @@
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useDragToClose } from '@/hooks/layout/useDragToClose';
 import { themedStyles, useTheme } from '@/hooks/layout/useTheme';
+import { pauseTaps } from '@/lib/taps';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { TapShield } from './TapShield';
 
 export interface SheetProps {
   visible: boolean;
+  /** A new title is a new question, which starts from its top and takes no second tap. */
   title: string;
   /** The user asked to close it. */
   onClose: () => void;
@@ -30,14 +35,21 @@ export function Sheet({ visible, title, onClose, onClosed, children }: SheetProp
   const { colors, space } = useTheme();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
+  const drag = useDragToClose(visible, onClose);
   // The library reads 0 as "use the default".
   const duration = useReducedMotion() ? 1 : SLIDE_MS;
+
+  // The sheet's going uncovers controls, just as its coming brings them.
+  useLayoutEffect(() => {
+    if (!visible) return;
+    pauseTaps();
+    return pauseTaps;
+  }, [visible, title]);
 
   return (
     <Modal
       isVisible={visible}
       aria-label={title}
-      onBackdropPress={onClose}
       onBackButtonPress={onClose}
       {...(Platform.OS === 'ios' ? { onDismiss: onClosed } : { onModalHide: onClosed })}
       animationInTiming={duration}
@@ -48,31 +60,50 @@ export function Sheet({ visible, title, onClose, onClosed, children }: SheetProp
       deviceWidth={window.width}
       deviceHeight={window.height}
       statusBarTranslucent
-      style={[styles.modal, { paddingTop: insets.top + space.lg }]}
+      style={styles.modal}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.sheet} onAccessibilityEscape={onClose}>
-        <View style={styles.handle} />
-        <ScrollView
-          // A new question starts from its top.
-          key={title}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
-        >
-          <View style={styles.heading}>
-            <AppText role="heading" variant="section" style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-          </View>
-          {children}
-        </ScrollView>
-      </KeyboardAvoidingView>
+      {/* On Android a modal is a window of its own, outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <Animated.View style={[styles.window, { paddingTop: insets.top + space.lg }, drag.style]}>
+          <View
+            style={StyleSheet.absoluteFill}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+          />
+          <KeyboardAvoidingView
+            behavior="padding"
+            style={styles.sheet}
+            onAccessibilityEscape={onClose}
+          >
+            <GestureDetector gesture={drag.gesture}>
+              <View collapsable={false} style={styles.top}>
+                <View style={styles.handle} />
+                <View style={styles.heading}>
+                  <AppText role="heading" variant="section" numberOfLines={4} style={styles.title}>
+                    {title}
+                  </AppText>
+                  <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+                </View>
+              </View>
+            </GestureDetector>
+            <ScrollView
+              key={title}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
+            >
+              {children}
+            </ScrollView>
+          </KeyboardAvoidingView>
+        </Animated.View>
+      </GestureHandlerRootView>
+      <TapShield />
     </Modal>
   );
 }
 
 const useStyles = themedStyles(({ colors, radius, space, size }) => ({
-  modal: { margin: 0, justifyContent: 'flex-end' },
+  modal: { margin: 0 },
+  window: { flex: 1, justifyContent: 'flex-end' },
   sheet: {
     flexShrink: 1,
     width: '100%',
@@ -82,6 +113,7 @@ const useStyles = themedStyles(({ colors, radius, space, size }) => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
+  top: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   handle: {
     width: 40,
     height: 4,
@@ -90,7 +122,7 @@ const useStyles = themedStyles(({ colors, radius, space, size }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.outline,
   },
-  content: { paddingHorizontal: space.lg, gap: space.md },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  title: { flex: 1 },
+  heading: { flexDirection: 'row', gap: space.md },
+  title: { flex: 1, alignSelf: 'center' },
+  content: { paddingHorizontal: space.lg, paddingTop: space.xs, gap: space.md },
 }));

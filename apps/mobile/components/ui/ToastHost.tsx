@@ -3,6 +3,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
+import { useRoom } from '@/hooks/layout/useRoom';
 import { themedStyles, useTheme } from '@/hooks/layout/useTheme';
 import type { ToastOptions } from '@/lib/toast';
 
@@ -34,14 +35,17 @@ export function ToastHost() {
 
 function Message({ text1, props: { tone, action }, hide }: ToastConfigParams<ToastOptions>) {
   const styles = useStyles();
+  const { largeText } = useRoom();
   const failed = tone === 'error';
   return (
-    <View role="status" style={styles.toast}>
-      <Icon
-        name={failed ? 'alert-circle' : 'checkmark-circle'}
-        color={failed ? 'danger' : 'accent'}
-      />
-      <AppText style={styles.message}>{text1}</AppText>
+    <View role="status" style={[styles.toast, largeText ? styles.stacked : styles.inline]}>
+      {!largeText && (
+        <Icon
+          name={failed ? 'alert-circle' : 'checkmark-circle'}
+          color={failed ? 'danger' : 'accent'}
+        />
+      )}
+      <AppText style={[styles.message, !largeText && styles.beside]}>{text1}</AppText>
       {action && (
         <Touchable
           style={styles.action}
@@ -61,9 +65,6 @@ function Message({ text1, props: { tone, action }, hide }: ToastConfigParams<Toa
 
 const useStyles = themedStyles(({ colors, radius, space, size }) => ({
   toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
     width: '92%',
     maxWidth: size.content,
     minHeight: 52,
@@ -73,6 +74,9 @@ const useStyles = themedStyles(({ colors, radius, space, size }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.raised,
   },
-  message: { flex: 1, paddingVertical: space.sm },
-  action: { justifyContent: 'center', paddingHorizontal: space.xs },
+  inline: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  stacked: { justifyContent: 'center' },
+  message: { paddingVertical: space.sm },
+  beside: { flex: 1 },
+  action: { marginLeft: 'auto', justifyContent: 'center', paddingHorizontal: space.xs },
 }));
