@@ -7,14 +7,21 @@ import { Art, type ArtName } from './Art';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 
+interface Action {
+  label: string;
+  icon?: IconName;
+  onPress: () => void;
+}
+
 interface EmptyStateProps {
   art: ArtName;
   title: string;
   message?: string;
-  action?: { label: string; icon?: IconName; onPress: () => void };
+  action?: Action;
+  secondaryAction?: Action;
 }
 
-export function EmptyState({ art, title, message, action }: EmptyStateProps) {
+export function EmptyState({ art, title, message, action, secondaryAction }: EmptyStateProps) {
   const styles = useStyles();
   return (
     <View style={styles.empty}>
@@ -27,7 +34,12 @@ export function EmptyState({ art, title, message, action }: EmptyStateProps) {
           {message}
         </AppText>
       )}
-      {action && <Button {...action} style={styles.action} />}
+      {action && (
+        <View style={styles.actions}>
+          <Button {...action} />
+          {secondaryAction && <Button variant="secondary" {...secondaryAction} />}
+        </View>
+      )}
     </View>
   );
 }
@@ -42,5 +54,5 @@ const useStyles = themedStyles(({ space }) => ({
     paddingVertical: space.xl,
   },
   message: { maxWidth: 320 },
-  action: { marginTop: space.lg, minWidth: 220, maxWidth: '100%' },
+  actions: { gap: space.md, marginTop: space.lg, minWidth: 220, maxWidth: '100%' },
 }));

@@ -1,11 +1,14 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { LogBox, Platform } from 'react-native';
 
 import { i18n } from '@/lib/i18n';
 
 import type { Notifier } from './types';
 
 const CHANNEL_ID = 'reminders';
+
+// Importing it in Expo Go warns about push, which the app never uses.
+LogBox.ignoreLogs([/^`?expo-notifications.* Expo Go/]);
 
 // Without a handler, a reminder that falls due while the app is open shows nothing.
 Notifications.setNotificationHandler({
@@ -20,10 +23,14 @@ Notifications.setNotificationHandler({
 /** Android needs the channel before it asks or schedules. Setting it again updates its name. */
 async function setUpChannel() {
   if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: i18n.t('reminders.title'),
-    importance: Notifications.AndroidImportance.HIGH,
-  });
+  try {
+    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+      name: i18n.t('reminders.title'),
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+  } catch {
+    // Expo Go cannot make one. An alert whose channel is missing takes the library's own.
+  }
 }
 
 export const notifier: Notifier = {
@@ -68,8 +75,9 @@ export const notifier: Notifier = {
     function report(response: Notifications.NotificationResponse | null) {
       if (!response) return;
       Notifications.clearLastNotificationResponse();
-      const petId = response.notification.request.content.data?.petId;
-      if (typeof petId === 'string') listener(petId);
+      const { identifier, content } = response.notification.request;
+      const petId = content.data?.petId;
+      if (typeof petId === 'string') listener(petId, identifier);
     }
     const subscription = Notifications.addNotificationResponseReceivedListener(report);
     report(Notifications.getLastNotificationResponse());

@@ -13,5 +13,5 @@ export interface Notifier {
   permissionStatus(): Promise<NotificationPermission>;
   requestPermission(): Promise<void>;
   /** Also reports the tap that launched the app. Returns the function that stops listening. */
-  onTap(listener: (petId: string) => void): () => void;
+  onTap(listener: (petId: string, alertId: string) => void): () => void;
 }

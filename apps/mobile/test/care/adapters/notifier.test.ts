@@ -30,3 +30,12 @@ test('on Android, the channel that the trigger names is created first', async ()
     expect.objectContaining({ name: 'Reminders' }),
   );
 });
+
+test('Android’s Expo Go, which cannot make a channel, still gets its alerts', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest
+    .mocked(setNotificationChannelAsync)
+    .mockRejectedValue(new Error('null cannot be cast to NotificationsChannelsProvider'));
+  systemNotifications.reset();
+  expect(await notifier.permissionStatus()).toBe('granted');
+});
