@@ -28,10 +28,11 @@ async function runPlaywright(label, args) {
 /** One package at a time, since each test runner takes all the cores. @param {string} script */
 const inEachPackage = (script) => `--filter "@petbreed/*" --workspace-concurrency=1 run ${script}`;
 
-/** @param {string} script A TypeScript file, from the root */
-const tool = (script) => async (/** @type {string[]} */ args) => {
-  const tsx = [binOf('tsx', 'scripts'), '--tsconfig', join(rootDir, 'scripts', 'tsconfig.json')];
-  await runNode(script, [...tsx, join(rootDir, script), ...args], callerDir);
+/** @param {string} name */
+const tool = (name) => async (/** @type {string[]} */ args) => {
+  const folder = join(rootDir, 'scripts');
+  const tsx = [binOf('tsx', 'scripts'), '--tsconfig', join(folder, 'tsconfig.json')];
+  await runNode(`npm run ${name}`, [...tsx, join(folder, name, 'index.ts'), ...args], callerDir);
 };
 
 /** @type {Record<string, (args: string[]) => Promise<unknown>>} */
@@ -57,16 +58,15 @@ export const commands = {
 
   format: () => runNode('Formatting', [binOf('prettier'), '--write', '--log-level=warn', '.']),
 
-  fit: tool('scripts/fit/index.ts'),
-  evaluate: tool('scripts/evaluate/index.ts'),
+  fit: tool('fit'),
+  evaluate: tool('evaluate'),
   async bench(args) {
     await buildServer();
-    await tool('scripts/bench/index.ts')(args);
+    await tool('bench')(args);
   },
   'bench:app': (args) => runPlaywright('The benchmark', ['--config=bench.config.ts', ...args]),
 
-  portraits: tool('lib/portraits/src/commands/render.ts'),
-  'portraits:check': tool('lib/portraits/src/commands/check.ts'),
+  portraits: tool('portraits'),
 
   prepare: buildServer,
 };
