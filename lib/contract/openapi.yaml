@@ -20,7 +20,8 @@ paths:
                   type: string
                   format: binary
                   description: >-
-                    A JPEG, PNG, WebP or AVIF file of at most 15 MB and 60 megapixels (AVIF: 25).
+                    A JPEG, PNG, WebP or AVIF file of at most 15 MB and 60 megapixels (16-bit PNG:
+                    45; AVIF: 25, or 18 with over 8 bits), and at most 30,000 pixels on a side.
                     It is read by content, whatever its name or declared type.
       responses:
         '200':

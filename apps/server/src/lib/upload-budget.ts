@@ -2,7 +2,10 @@ import { Refusal } from './refusal';
 
 export interface UploadLimits {
   uploads: number;
-  bytes: number;
+  /** What every upload is sure of, whatever the others hold. */
+  ownBytes: number;
+  /** The room for what uploads hold beyond that, all together. */
+  sharedBytes: number;
 }
 
 /** One request's share of the budget. */
@@ -20,7 +23,7 @@ const full = () => new Refusal('busy', 'The server is receiving too many photos.
  */
 export class UploadBudget {
   #uploads = 0;
-  #bytes = 0;
+  #sharedBytes = 0;
 
   constructor(private readonly limits: UploadLimits) {}
 
@@ -28,16 +31,19 @@ export class UploadBudget {
   open(): UploadShare {
     if (this.#uploads >= this.limits.uploads) throw full();
     this.#uploads += 1;
-    let held = 0;
+    let received = 0;
+    let borrowed = 0;
     return {
       add: (bytes) => {
-        if (this.#bytes + bytes > this.limits.bytes) throw full();
-        this.#bytes += bytes;
-        held += bytes;
+        const more = Math.max(0, received + bytes - this.limits.ownBytes) - borrowed;
+        if (this.#sharedBytes + more > this.limits.sharedBytes) throw full();
+        this.#sharedBytes += more;
+        borrowed += more;
+        received += bytes;
       },
       release: () => {
         this.#uploads -= 1;
-        this.#bytes -= held;
+        this.#sharedBytes -= borrowed;
       },
     };
   }

@@ -2,10 +2,10 @@ import { finished } from 'node:stream';
 import type { ErrorResponse } from '@petbreed/contract';
 import type { ErrorRequestHandler, Request, Response } from 'express';
 import { Refusal } from '../lib/refusal';
-import { RecognitionError } from '../recognition/errors';
 
 const BUSY_RETRY_SECONDS = 2;
 const LINGER_MS = 10_000;
+const UNEXPECTED = new Refusal('internal_error', 'The server failed to analyse the photo.');
 
 /**
  * Answers a client that is still sending, then discards its body for a while. Closing at once would
@@ -17,17 +17,11 @@ function answerDuringUpload(req: Request, res: Response, body: string) {
   finished(req.resume(), { signal: AbortSignal.timeout(LINGER_MS) }, () => res.end());
 }
 
-function toRefusal(error: unknown): Refusal {
-  if (error instanceof Refusal) return error;
-  if (error instanceof RecognitionError) return new Refusal(error.code, error.message);
-  return new Refusal('internal_error', 'The server failed to analyse the photo.');
-}
-
 export const sendError: ErrorRequestHandler = (error, req, res, next) => {
   if (res.headersSent) return next(error);
   if (req.socket.destroyed) return;
 
-  const { status, code, message } = toRefusal(error);
+  const { status, code, message } = error instanceof Refusal ? error : UNEXPECTED;
   res.locals.errorCode = code;
   if (code === 'internal_error') res.err = error;
   if (code === 'busy') res.set('Retry-After', String(BUSY_RETRY_SECONDS));

@@ -1,6 +1,6 @@
-import pLimit from 'p-limit';
-import type { Metadata } from 'sharp';
-import { RecognitionError } from './errors';
+import type { FailOnOptions, Metadata } from 'sharp';
+import { Refusal } from '../lib/refusal';
+import { decodeCost, MAX_EDGE } from './decode-cost';
 import { sharp } from './sharp';
 
 /** Upright sRGB bytes, row by row. */
@@ -10,60 +10,80 @@ export interface Picture {
   height: number;
 }
 
-const MAX_PIXELS = 60_000_000;
-/** AVIF takes about 18 bytes a pixel to decode, so its limit is lower. */
-const MAX_AVIF_PIXELS = 25_000_000;
-/** Progressive JPEG, interlaced PNG and AVIF decode whole in memory, so large photos take turns. */
-const LARGE_PHOTO_PIXELS = 4_000_000;
 /** What the app sends, so its photos are resized only once, to the model's view. */
 const LONG_EDGE = 1024;
 const READABLE_FORMATS = new Set(['jpeg', 'png', 'webp', 'heif']);
 const ACCEPTED = 'Send a JPEG, PNG, WebP or AVIF photo.';
 
-const oneLargePhotoAtATime = pLimit(1);
+/** How much of a JPEG's picture may be lost with the end of its file. */
+const MAX_MISSING_SHARE = 0.2;
+const JPEG_END = Uint8Array.of(0xff, 0xd9);
+
+const damaged = () => new Refusal('damaged_photo', 'The photo is truncated or damaged.');
+
+function checkSize(header: Metadata) {
+  const { width, height } = header;
+  const { kind, maxPixels } = decodeCost(header);
+  const over = (limit: string) =>
+    new Refusal('too_many_pixels', `The photo is ${width} × ${height}, over ${limit}.`);
+  if (width * height > maxPixels) throw over(`${maxPixels / 1e6} megapixels, the most for ${kind}`);
+  if (Math.max(width, height) > MAX_EDGE) throw over(`${MAX_EDGE} pixels on a side`);
+}
 
 /** Reads the header alone, so that a bad photo is refused before it queues. */
 export async function inspectPhoto(photo: Uint8Array): Promise<Metadata> {
-  if (photo.length === 0) throw new RecognitionError('empty_photo', 'The photo is empty.');
+  if (photo.length === 0) throw new Refusal('empty_photo', 'The photo is empty.');
   const header = await sharp(photo, { limitInputPixels: false })
     .metadata()
     .catch((error: Error) => {
       throw error.message.includes('unsupported image format')
-        ? new RecognitionError('not_an_image', `The file is not an image. ${ACCEPTED}`)
+        ? new Refusal('not_an_image', `The file is not an image. ${ACCEPTED}`)
         : damaged();
     });
   if (header.compression === 'hevc') {
-    throw new RecognitionError('heic_unsupported', `HEIC photos are not supported. ${ACCEPTED}`);
+    throw new Refusal('heic_unsupported', `HEIC photos are not supported. ${ACCEPTED}`);
   }
   if (!READABLE_FORMATS.has(header.format)) {
     const format = header.format.toUpperCase();
-    throw new RecognitionError('unsupported_format', `${format} is not supported. ${ACCEPTED}`);
+    throw new Refusal('unsupported_format', `${format} is not supported. ${ACCEPTED}`);
   }
-  const maxPixels = header.format === 'heif' ? MAX_AVIF_PIXELS : MAX_PIXELS;
-  if (header.width * header.height > maxPixels) {
-    throw new RecognitionError(
-      'too_many_pixels',
-      `The photo is ${header.width} × ${header.height}, over ${maxPixels / 1e6} megapixels.`,
-    );
-  }
+  checkSize(header);
   return header;
 }
 
-const damaged = () => new RecognitionError('damaged_photo', 'The photo is truncated or damaged.');
+async function toPicture(photo: Uint8Array, failOn: FailOnOptions): Promise<Picture> {
+  const { data, info } = await sharp(photo, { failOn })
+    .autoOrient()
+    .resize(LONG_EDGE, LONG_EDGE, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .toColourspace('srgb')
+    .raw({ depth: 'uchar' })
+    .toBuffer({ resolveWithObject: true });
+  return { pixels: data, width: info.width, height: info.height };
+}
 
-export function decodePhoto(photo: Uint8Array, header: Metadata) {
-  const decode = async (): Promise<Picture> => {
-    // Cameras write harmless oddities that raise warnings; only errors and truncation refuse.
-    const { data, info } = await sharp(photo, { failOn: 'error' })
-      .autoOrient()
-      .resize(LONG_EDGE, LONG_EDGE, { fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: 'white' })
-      .toColourspace('srgb')
-      .raw({ depth: 'uchar' })
-      .toBuffer({ resolveWithObject: true })
-      .catch(() => Promise.reject(damaged()));
-    return { pixels: data, width: info.width, height: info.height };
-  };
-  const isLarge = header.width * header.height > LARGE_PHOTO_PIXELS;
-  return isLarge ? oneLargePhotoAtATime(decode) : decode();
+/** Where a JPEG's data runs out, the decoder fills the rows that are left with mid-grey. */
+async function missingShare(jpeg: Uint8Array, { space }: Metadata): Promise<number> {
+  const values = await sharp(jpeg, { failOn: 'error', ignoreIcc: true })
+    .pipelineColourspace(space)
+    .resize(32, 100, { fit: 'fill' })
+    .toColourspace(space)
+    .raw()
+    .toBuffer();
+  return 1 - (values.findLastIndex((value) => value !== 127 && value !== 128) + 1) / values.length;
+}
+
+/** For a JPEG that raised a warning: a camera's harmless oddity, or an end that is missing. */
+async function salvageJpeg(photo: Uint8Array, header: Metadata): Promise<Picture> {
+  const ended = Buffer.concat([photo, JPEG_END]);
+  if ((await missingShare(ended, header)) > MAX_MISSING_SHARE) throw damaged();
+  return toPicture(ended, 'error');
+}
+
+export function decodePhoto(photo: Uint8Array, header: Metadata): Promise<Picture> {
+  const decoding =
+    header.format === 'jpeg'
+      ? toPicture(photo, 'warning').catch(() => salvageJpeg(photo, header))
+      : toPicture(photo, 'error');
+  return decoding.catch(() => Promise.reject(damaged()));
 }

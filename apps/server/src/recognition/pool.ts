@@ -1,9 +1,10 @@
 import { availableParallelism } from 'node:os';
 import type { IdentifyResponse } from '@petbreed/contract';
-import pLimit from 'p-limit';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { Piscina } from 'piscina';
+import { Refusal } from '../lib/refusal';
 import { decodePhoto, inspectPhoto, type Picture } from './decode';
-import { RecognitionError } from './errors';
+import { decodeCost } from './decode-cost';
 import { turnTelemetryOff } from './model/onnx/runtime';
 
 export interface Recognition {
@@ -29,8 +30,26 @@ export interface WorkerSettings {
 const MAX_WORKERS = 8;
 const MAX_THREADS = 4;
 const DEFAULT_MAX_QUEUE = 64;
+/** Each takes up to a few seconds, so any more would outwait their clients. */
+const MAX_SLOW_QUEUE = 8;
 
 const WARM_UP_PICTURE: Picture = { pixels: new Uint8Array(3), width: 1, height: 1 };
+
+/** Refuses a photo if `limit` others already wait, and drops one whose client leaves meanwhile. */
+function waitIn<T>(
+  queue: LimitFunction,
+  limit: number,
+  signal: AbortSignal,
+  task: () => Promise<T>,
+) {
+  if (queue.pendingCount >= limit) {
+    throw new Refusal('busy', 'The service is busy. Try again in a moment.');
+  }
+  return queue(() => {
+    signal.throwIfAborted();
+    return task();
+  });
+}
 
 /** Piscina replaces the worker if it dies. */
 function startWorker(file: URL, workerData: WorkerSettings) {
@@ -72,22 +91,24 @@ export async function startRecognition({
 
   // The queue is ours: given a signal, Piscina would stop a busy worker, which crashes the process.
   const queue = pLimit(workerCount);
+  // One slow decode at a time bounds memory. It holds no worker, so other photos pass it by.
+  const slowDecodes = pLimit(1);
   const inHand = new Set<Promise<unknown>>();
 
-  async function recognise(photo: Uint8Array, signal: AbortSignal) {
+  async function recognize(photo: Uint8Array, signal: AbortSignal) {
     const header = await inspectPhoto(photo);
-    if (queue.pendingCount >= maxQueue) {
-      throw new RecognitionError('busy', 'The service is busy. Try again in a moment.');
-    }
-    return queue(async () => {
-      signal.throwIfAborted();
-      return runOnIdleWorker(await decodePhoto(photo, header));
-    });
+    const decode = () => decodePhoto(photo, header);
+    const decoded = decodeCost(header).isSlow
+      ? await waitIn(slowDecodes, MAX_SLOW_QUEUE, signal, decode)
+      : undefined;
+    return waitIn(queue, maxQueue, signal, async () =>
+      runOnIdleWorker(decoded ?? (await decode())),
+    );
   }
 
   return {
     identify(photo, signal) {
-      const work = recognise(photo, signal).finally(() => inHand.delete(work));
+      const work = recognize(photo, signal).finally(() => inHand.delete(work));
       inHand.add(work);
       return work;
     },

@@ -4,8 +4,9 @@ import { receivePhoto } from '../lib/receive-photo';
 import { UploadBudget } from '../lib/upload-budget';
 import type { Recognition } from '../recognition/pool';
 
-/** Room for eight photos of the largest size, or for hundreds as the app sends them. */
-export const UPLOAD_LIMITS = { uploads: 256, bytes: 128 * 1024 * 1024 };
+const MB = 1024 * 1024;
+/** The app's photos are under 1 MB, so larger ones never crowd them out. Six of the largest fit. */
+export const UPLOAD_LIMITS = { uploads: 256, ownBytes: MB, sharedBytes: 96 * MB };
 
 export function identify(recognition: Recognition, uploadTimeoutSeconds: number): RequestHandler {
   const budget = new UploadBudget(UPLOAD_LIMITS);

@@ -9,7 +9,7 @@ const unlimited = { RATE_LIMIT_PER_MINUTE: '0' };
 
 test.each([
   ['number', UPLOAD_LIMITS.uploads, 10],
-  ['bytes', Math.floor(UPLOAD_LIMITS.bytes / (15 * MB)), 15 * MB],
+  ['bytes', 6, 15 * MB],
 ])('photos in memory are bounded in %s, and /health stays up', async (_bound, count, size) => {
   const app = await startApp(unlimited);
   const answerAll = app.holdAnswers();
@@ -26,6 +26,21 @@ test.each([
   answerAll();
   for (const reply of await Promise.all(admitted)) expect(reply.status).toBe(200);
   expect((await sendPhoto(app.url, photo)).status).toBe(200);
+});
+
+test("large uploads that stall leave room for the app's photos", async () => {
+  const app = await startApp(unlimited);
+  const stalled = [];
+  // The smaller ones take up what room the largest leave.
+  for (const megabytes of [...Array(9).fill(14.9), 8, 4, 3, 2, 1.5, 1.25, 1.1]) {
+    stalled.push(beginUpload(app.url));
+    await stalled.at(-1).write(Buffer.alloc(Math.floor(megabytes * MB)));
+  }
+
+  expectRefusal(await sendPhoto(app.url, Buffer.alloc(15 * MB)), 503, 'busy', /too many photos/);
+  const photos = Array.from({ length: 32 }, () => sendPhoto(app.url, Buffer.alloc(900_000)));
+  for (const { status } of await Promise.all(photos)) expect(status).toBe(200);
+  for (const upload of stalled) upload.leave();
 });
 
 test('uploads that are only announced take no room from others', async () => {
@@ -90,17 +105,19 @@ test('the budget admits exactly what fits, in any order of arrivals and departur
   const step = fc.record({ client: fc.nat(5), bytes: fc.option(fc.nat(60), { freq: 3 }) });
   fc.assert(
     fc.property(fc.array(step, { maxLength: 60 }), (steps) => {
-      const budget = new UploadBudget({ uploads: 3, bytes: 100 });
+      const budget = new UploadBudget({ uploads: 3, ownBytes: 20, sharedBytes: 50 });
       const open = new Map();
       for (const { client, bytes } of steps) {
         const upload = open.get(client);
-        const total = [...open.values()].reduce((sum, { held }) => sum + held, 0);
+        const shared = [...open.values()]
+          .map((each) => each.held + (each === upload ? bytes : 0))
+          .reduce((sum, held) => sum + Math.max(0, held - 20), 0);
         if (!upload && open.size === 3) expect(() => budget.open()).toThrow(/too many/);
         else if (!upload) open.set(client, { share: budget.open(), held: 0 });
         else if (bytes === null) {
           upload.share.release();
           open.delete(client);
-        } else if (total + bytes > 100) expect(() => upload.share.add(bytes)).toThrow(/too many/);
+        } else if (shared > 50) expect(() => upload.share.add(bytes)).toThrow(/too many/);
         else {
           upload.share.add(bytes);
           upload.held += bytes;

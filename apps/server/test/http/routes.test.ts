@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { RecognitionError } from '../../src/recognition/errors';
+import { Refusal } from '../../src/lib/refusal';
 import { BEAGLE, startApp } from '../support/app';
 import { call, expectRefusal, sendPhoto } from '../support/client';
 
@@ -44,7 +44,7 @@ test.each([
   ['busy', 503],
 ] as const)("the model's %s is a %i", async (code, status) => {
   const app = await startApp();
-  app.identify.mockRejectedValue(new RecognitionError(code, 'The cause.'));
+  app.identify.mockRejectedValue(new Refusal(code, 'The cause.'));
 
   const reply = await sendPhoto(app.url, 'photo');
 

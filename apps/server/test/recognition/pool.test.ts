@@ -1,9 +1,13 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { decodePhoto } from '../../src/recognition/decode';
 import { startRecognition } from '../../src/recognition/pool';
+import { plain } from '../support/pictures';
 import { scratchFolder } from '../support/server';
+
+vi.mock('../../src/recognition/decode', { spy: true });
 
 const [PLAIN, FATAL, HELD] = await Promise.all(
   [10, 13, 20].map((width) =>
@@ -49,4 +53,26 @@ test('past the queue, photos are refused; waiting ones whose client left never r
   ]);
   // The warm-up, the one answered and this one.
   expect(await recognition.identify(PLAIN, stays)).toEqual({ seen: 3 });
+});
+
+test('photos that are slow to decode take turns, and neither delay nor crowd out the others', async () => {
+  const { recognition } = await setUp();
+  const slow = await plain(2000, 2000).png().toBuffer();
+  let finishDecode;
+  vi.mocked(decodePhoto)
+    .mockClear()
+    .mockReturnValueOnce(new Promise((done) => (finishDecode = done)));
+  const outcomes = Array.from({ length: 10 }, () =>
+    recognition.identify(slow, stays).then(
+      () => 'answered',
+      (error) => error.code,
+    ),
+  );
+  expect(await Promise.race(outcomes)).toBe('busy');
+  expect(decodePhoto).toHaveBeenCalledTimes(1);
+
+  expect(await recognition.identify(PLAIN, stays)).toEqual({ seen: 2 });
+
+  finishDecode({ pixels: new Uint8Array(3), width: 1, height: 1 });
+  expect((await Promise.all(outcomes)).sort()).toEqual([...Array(9).fill('answered'), 'busy']);
 });
