@@ -16,6 +16,7 @@ export const HELP = [
   'Settings, as environment variables:',
   ...Object.entries(settingsSchema.shape).map(([name, { description }]) => row(name, description)),
   row('HF_ENDPOINT', 'Where the model comes from (default https://huggingface.co)'),
+  row('HTTPS_PROXY', 'Proxy for that download; HTTP_PROXY and NO_PROXY are read too'),
 ].join('\n');
 
 export function readOptions(args: string[]) {

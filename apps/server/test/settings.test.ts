@@ -46,6 +46,7 @@ test.each([
   const show = showDownloadProgress({ isTTY, write: (text) => written.push(text) });
   for (let step = 0; step <= 1000; step += 1) show({ receivedBytes: step * 4e5, totalBytes: 4e8 });
 
+  expect(written.shift()).toMatch(/the next start resumes/);
   expect(written).toHaveLength(writes);
   expect(written.join('').match(/\n/g)).toHaveLength(lines);
   expect(written.at(-1)).toMatch(/100% of 400 MB\n$/);

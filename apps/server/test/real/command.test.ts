@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
 import manifest from '../../../../package.json';
 import { settingsSchema } from '../../src/settings';
+import { startBrokenHub } from '../support/hub';
 import { holdPort } from '../support/machine';
-import { runCommand, scratchFolder, startBrokenHub, startServerForTest } from '../support/server';
+import { runCommand, scratchFolder, startServerForTest } from '../support/server';
 
 const STACK_TRACE = /^\s+at /m;
 

@@ -1,10 +1,11 @@
 import { readdir, readFile, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { expect, test } from 'vitest';
+import { BUNDLE } from '../../launch';
 import { beginUpload, MB, sendPhoto } from '../support/client';
 import { isInstalled } from '../support/machine';
 import { landscape } from '../support/pictures';
-import { BUNDLE, MODEL_DIR, scratchFolder, startServerForTest } from '../support/server';
+import { MODEL_DIR, scratchFolder, startServerForTest } from '../support/server';
 
 const SECRET = 'Biscuit lives at 12 Elm Street';
 
@@ -60,8 +61,8 @@ test.skipIf(!isInstalled('strace'))(
   async () => {
     const traceFile = join(await scratchFolder(), 'trace');
     const calls = 'trace=/^(open|openat2?|creat|bind|connect|sendto|sendm?msg)$';
-    const launcher = ['strace', '-f', '--seccomp-bpf', '-e', calls, '-o', traceFile];
-    const server = await startServerForTest({ launcher });
+    const strace = ['strace', '-f', '--seccomp-bpf', '-e', calls, '-o', traceFile];
+    const server = await startServerForTest({ command: [...strace, process.execPath, BUNDLE] });
 
     await sendMarkedPhotos(server.url);
     await server.stop();

@@ -2,8 +2,9 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
+import { startBrokenHub } from '../support/hub';
 import { holdPort } from '../support/machine';
-import { MODEL_DIR, scratchFolder, startBrokenHub } from '../support/server';
+import { MODEL_DIR, scratchFolder } from '../support/server';
 
 const rootDir = join(import.meta.dirname, '../../../..');
 

@@ -1,10 +1,13 @@
 import { buildServer } from '../../build.js';
+import { settingsSchema } from '../../src/settings';
 import { isInstalled } from './machine';
 
 const NEEDED_BY_SOME_TESTS = { PHOTOS_DIR: 'real pet photos', FORMATS_DIR: 'photo formats' };
 
 export async function setup() {
   await buildServer();
+  // The servers under test inherit the environment, and should run with their defaults.
+  for (const name in settingsSchema.shape) if (name !== 'MODEL_DIR') process.env[name] = '';
 
   const skipped = [
     ...Object.entries(NEEDED_BY_SOME_TESTS)

@@ -1,8 +1,10 @@
-import { createHash, randomUUID } from 'node:crypto';
-import { createReadStream, createWriteStream, existsSync } from 'node:fs';
-import { mkdir, readdir, rename, rm, stat } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { createHash } from 'node:crypto';
+import { constants, createReadStream, existsSync } from 'node:fs';
+import { mkdir, open, rm, type FileHandle } from 'node:fs/promises';
+import { dirname } from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { fetchRange, hubAddress, HubError } from './hub';
 
 export interface HubFile {
   repository: string;
@@ -14,74 +16,82 @@ export interface HubFile {
   sha256: string;
 }
 
+export interface DownloadProgress {
+  receivedBytes: number;
+  totalBytes: number;
+  /** Present when the download pauses before another try. */
+  setback?: { reason: string; waitSeconds: number };
+}
+
+/** The waits between tries that bring nothing. Any progress starts the list again. */
+const WAITS_SECONDS = [1, 2, 4, 8, 16, 30];
+const LONGEST_WAIT_SECONDS = 300;
+
+/** Never truncates, since another process may be writing the same bytes to the same places. */
+export const SHARED_WRITE = constants.O_WRONLY | constants.O_CREAT;
+
 export const downloadSize = ({ ranges }: HubFile) =>
   ranges.reduce((total, [start, end]) => total + end - start, 0);
 
-export async function sha256OfFile(path: string): Promise<string> {
+export async function isIntact(path: string, sha256: string): Promise<boolean> {
+  if (!existsSync(path)) return false;
   const hash = createHash('sha256');
   await pipeline(createReadStream(path), hash);
-  return hash.digest('hex');
+  return hash.digest('hex') === sha256;
 }
 
-export const isIntact = async (path: string, sha256: string) =>
-  existsSync(path) && (await sha256OfFile(path)) === sha256;
-
-const SCRATCH_SUFFIX = '.partial';
-const ABANDONED_AFTER_MS = 15 * 60_000;
-
-/** A killed process leaves its scratch file behind. A fresh one may be another process's. */
-export async function removeAbandonedScratchFiles(folder: string) {
-  if (!existsSync(folder)) return;
-  for (const name of await readdir(folder)) {
-    if (!name.endsWith(SCRATCH_SUFFIX)) continue;
-    const path = join(folder, name);
-    const stats = await stat(path).catch(() => undefined);
-    if (stats && Date.now() - stats.mtimeMs > ABANDONED_AFTER_MS) await rm(path, { force: true });
+/** The joined stretches, less their first `skipped` bytes. */
+async function* fetchRest({ repository, revision, name, ranges }: HubFile, skipped: number) {
+  for (const [start, end] of ranges) {
+    const from = start + Math.max(0, skipped);
+    if (from < end) yield* fetchRange(`${repository}/resolve/${revision}/${name}`, from, end);
+    skipped -= end - start;
   }
 }
 
-/** Lends `use` a unique path beside `path`, and removes whatever is left there afterwards. */
-export async function withScratchFile(path: string, use: (scratch: string) => Promise<void>) {
+async function fillIn(output: FileHandle, file: HubFile, report: (now: DownloadProgress) => void) {
+  const totalBytes = downloadSize(file);
+  let receivedBytes = (await output.stat()).size;
+  let fruitlessTries = 0;
+  while (receivedBytes < totalBytes) {
+    try {
+      for await (const chunk of fetchRest(file, receivedBytes)) {
+        const { bytesWritten } = await output.write(chunk, 0, chunk.length, receivedBytes);
+        receivedBytes += bytesWritten;
+        // The disk is full. The next write, from the right place, will say so.
+        if (bytesWritten < chunk.length) break;
+        fruitlessTries = 0;
+        report({ receivedBytes, totalBytes });
+      }
+    } catch (error) {
+      if (!(error instanceof HubError) || error.retrySeconds === null) throw error;
+      const waitSeconds = Math.max(WAITS_SECONDS[fruitlessTries++] ?? Infinity, error.retrySeconds);
+      if (waitSeconds > LONGEST_WAIT_SECONDS) throw error;
+      report({ receivedBytes, totalBytes, setback: { reason: error.message, waitSeconds } });
+      await sleep(waitSeconds * 1000);
+    }
+  }
+}
+
+/**
+ * Completes the file at `path`, carrying on from whatever an earlier try left there. It resolves
+ * only once the file matches its checksum.
+ */
+export async function download(
+  file: HubFile,
+  path: string,
+  onProgress: (progress: DownloadProgress) => void = () => {},
+): Promise<void> {
   await mkdir(dirname(path), { recursive: true });
-  const scratch = `${path}.${randomUUID()}${SCRATCH_SUFFIX}`;
+  const output = await open(path, SHARED_WRITE);
   try {
-    await use(scratch);
-  } finally {
-    await rm(scratch, { force: true });
-  }
-}
-
-async function* fetchRanges(url: string, file: HubFile, onBytes?: (count: number) => void) {
-  for (const [start, end] of file.ranges) {
-    const response = await fetch(url, { headers: { Range: `bytes=${start}-${end - 1}` } });
-    if (response.status !== 206 || !response.body) {
-      await response.body?.cancel();
-      throw new Error(`the server answered ${response.status} to a request for a byte range`);
-    }
-    for await (const chunk of response.body) {
-      onBytes?.(chunk.length);
-      yield chunk;
-    }
-  }
-}
-
-/** Puts the file at `path` only once it is whole and matches its checksum. */
-export async function download(file: HubFile, path: string, onBytes?: (count: number) => void) {
-  const hub = (process.env.HF_ENDPOINT || 'https://huggingface.co').replace(/\/$/, '');
-  const url = `${hub}/${file.repository}/resolve/${file.revision}/${file.name}`;
-  try {
-    await withScratchFile(path, async (scratch) => {
-      await pipeline(fetchRanges(url, file, onBytes), createWriteStream(scratch));
-      if (!(await isIntact(scratch, file.sha256))) throw new Error('its checksum is wrong');
-      await rename(scratch, path);
-    });
+    await fillIn(output, file, onProgress).finally(() => output.close());
+    if (await isIntact(path, file.sha256)) return;
+    await rm(path, { force: true });
+    throw new HubError('its checksum is wrong', 'Start again to download it afresh.');
   } catch (error) {
-    const { message, cause } = error as Error;
-    const reason = (cause instanceof Error && cause.message) || message;
-    throw new Error(
-      `Could not download ${file.repository} from ${hub}: ${reason}. ` +
-        'Check the connection and the free disk space, then try again.',
-      { cause: error },
-    );
+    if (!(error instanceof HubError)) throw error;
+    const failure = `Could not download ${file.repository} from ${hubAddress()}: ${error.message}.`;
+    throw new Error(`${failure} ${error.advice}`, { cause: error });
   }
 }
