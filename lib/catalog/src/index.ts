@@ -2,18 +2,28 @@ import cats from '../data/breeds/cats.json' with { type: 'json' };
 import dogsAToC from '../data/breeds/dogs-a-c.json' with { type: 'json' };
 import dogsDToM from '../data/breeds/dogs-d-m.json' with { type: 'json' };
 import dogsNToZ from '../data/breeds/dogs-n-z.json' with { type: 'json' };
+import mixedTexts from '../data/mixed-breed.json' with { type: 'json' };
 import { createBreedIndex } from './breed-index';
+import { mixedBreed } from './mixed-breed';
 import type { Breed } from './schema';
 
-export { createBreedIndex, type BreedIndex } from './breed-index';
 export * from './look';
 export { mixedBreed } from './mixed-breed';
 export { nameKey } from './names';
 export * from './schema';
 export { dogSizeClass } from './size';
-export { breedText } from './texts';
 
 // The tests hold the data to its schema, so the app does not parse it at each launch.
 const bundled = [...dogsAToC, ...dogsDToM, ...dogsNToZ, ...cats] as Breed[];
+const spanish = { [mixedBreed.id]: mixedTexts.es };
 
-export const { breeds, getBreed, matchBreed, searchBreeds } = createBreedIndex(bundled);
+export const {
+  breeds,
+  getBreed,
+  breedText,
+  matchBreed,
+  searchBreeds,
+  breedMeantBy,
+  lookalikesOf,
+  linkedTraits,
+} = createBreedIndex(bundled, spanish);

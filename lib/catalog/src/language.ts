@@ -1,2 +1,5 @@
-/** For tags such as "es" and "es-MX". The catalogue answers any other language in English. */
-export const isSpanish = (language: string) => /^es(-|$)/.test(language);
+export const LANGUAGES = ['en', 'es'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+/** Reads a tag such as "es-MX". The catalogue answers any other language in English. */
+export const languageOf = (tag: string): Language => (/^es(-|$)/.test(tag) ? 'es' : 'en');

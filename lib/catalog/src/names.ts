@@ -18,3 +18,15 @@ export function nameWords(name: string): string[] {
 export function nameKey(name: string): string {
   return nameWords(name).join('');
 }
+
+/** The word, and each that it could be the plural of in English or Spanish. */
+export function forms(word: string): string[] {
+  const singulars = [/ies$/, /es$/, /s$/]
+    .filter((ending) => ending.test(word))
+    .map((ending) => word.replace(ending, (found) => (found === 'ies' ? 'y' : '')));
+  return [word, ...singulars.filter(({ length }) => length > 2)];
+}
+
+/** The `nameKey` of these words, and of each name that they could be the plural of. */
+export const keysOf = (words: string[]) =>
+  forms(words.at(-1) ?? '').map((last) => words.slice(0, -1).join('') + last);

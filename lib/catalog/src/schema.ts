@@ -54,3 +54,15 @@ export type BreedText = z.infer<typeof breedTextSchema>;
 /** A page of the encyclopedia: a breed's, or the one on mixed-breed dogs, which has no figures. */
 export type Article = BreedText & Pick<Breed, 'id' | 'species'>;
 export type Tip = z.infer<typeof tipSchema>;
+
+export const isBreed = (article: Article): article is Breed => 'sizeClass' in article;
+
+/** The look-ups that search and lookalikes are built on. */
+export interface Catalogue {
+  /** Every breed, A to Z in English. */
+  breeds: readonly Breed[];
+  getBreed: (id: string) => Breed | undefined;
+  breedText: (article: Article, language: string) => BreedText;
+  /** The breed of this species that has exactly this name or alias, in either language. */
+  matchBreed: (species: Species, name: string) => Breed | undefined;
+}

@@ -1,6 +1,6 @@
 import spanishTexts from '../data/tips.es.json' with { type: 'json' };
 import bundled from '../data/tips.json' with { type: 'json' };
-import { isSpanish } from './language';
+import { languageOf } from './language';
 import type { Tip } from './schema';
 
 const spanish: Record<string, string> = spanishTexts;
@@ -9,5 +9,5 @@ const spanish: Record<string, string> = spanishTexts;
 export const tips = bundled as readonly Tip[];
 
 export function tipText(tip: Tip, language: string): string {
-  return isSpanish(language) ? spanish[tip.id]! : tip.text;
+  return languageOf(language) === 'es' ? spanish[tip.id]! : tip.text;
 }

@@ -10,13 +10,16 @@ import { SpeciesFilter } from '@/components/ui/SpeciesFilter';
 import { themedStyles } from '@/hooks/layout/useTheme';
 
 export default function EncyclopediaScreen() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const styles = useStyles();
   const [query, setQuery] = useState('');
   const [species, setSpecies] = useState<Species>();
   // The field shows each key at once, and the list follows.
   const settledQuery = useDeferredValue(query);
-  const matches = useMemo(() => searchBreeds(settledQuery, species), [settledQuery, species]);
+  const matches = useMemo(
+    () => searchBreeds(settledQuery, species, i18n.language),
+    [settledQuery, species, i18n.language],
+  );
 
   return (
     <Screen title={t('common.tabs.encyclopedia')} layout="fixed">
@@ -24,7 +27,7 @@ export default function EncyclopediaScreen() {
         <SearchField label={t('breed.search')} value={query} onChange={setQuery} />
         <SpeciesFilter value={species} onChange={setSpecies} />
       </View>
-      <BreedList breeds={matches} />
+      <BreedList articles={matches} lettered={settledQuery.trim() === ''} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { getBreed } from '@petbreed/catalog';
+import { getBreed, mixedBreed } from '@petbreed/catalog';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
@@ -7,12 +7,15 @@ import { BREED_PICTURE_HEIGHT, BreedHero } from '@/components/breed/BreedHero';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { HeroScreen } from '@/components/ui/HeroScreen';
 import { Screen } from '@/components/ui/Screen';
+import { useBreedText } from '@/hooks/useBreedText';
 
 export default function BreedDetailScreen() {
   const { t } = useTranslation();
-  const breed = getBreed(useLocalSearchParams<{ id: string }>().id);
+  const textOf = useBreedText();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const article = id === mixedBreed.id ? mixedBreed : getBreed(id);
 
-  if (!breed) {
+  if (!article) {
     return (
       <Screen back title={t('common.tabs.encyclopedia')}>
         <EmptyState
@@ -25,11 +28,11 @@ export default function BreedDetailScreen() {
   }
   return (
     <HeroScreen
-      title={breed.name}
-      hero={<BreedHero breed={breed} />}
+      title={textOf(article).name}
+      hero={<BreedHero article={article} />}
       pictureHeight={BREED_PICTURE_HEIGHT}
     >
-      <BreedArticle breed={breed} />
+      <BreedArticle article={article} />
     </HeroScreen>
   );
 }

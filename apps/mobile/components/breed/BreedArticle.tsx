@@ -1,4 +1,4 @@
-import type { Breed } from '@petbreed/catalog';
+import { isBreed, type Article } from '@petbreed/catalog';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
@@ -7,33 +7,41 @@ import { Card } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/Row';
 import { PillTags } from '@/components/ui/Tag';
 import { useBreedFacts } from '@/hooks/identify/useBreedFacts';
+import { useBreedText } from '@/hooks/useBreedText';
 
-import { ArticleText, EnglishOnlyNote } from './ArticleText';
+import { BreedTraits } from './BreedTraits';
 
 const FACTS = ['weight', 'height', 'lifespan', 'exercise', 'coat'] as const;
 
-export function BreedArticle({ breed }: { breed: Breed }) {
+export function BreedArticle({ article }: { article: Article }) {
   const { t } = useTranslation();
-  const facts = useBreedFacts()(breed);
+  const factsOf = useBreedFacts();
+  const { temperament, careTips } = useBreedText()(article);
+  const facts = isBreed(article) && factsOf(article);
   return (
     <>
-      <EnglishOnlyNote />
-      <Card icon="eye-outline" title={t('breed.traits')}>
-        <ArticleText>{breed.traits}</ArticleText>
-      </Card>
+      {facts && (
+        <Card icon="resize-outline" title={t('breed.typicalAdult')}>
+          {FACTS.map((fact) => (
+            <FactRow key={fact} label={t(`breed.facts.${fact}`)} value={facts[fact]} />
+          ))}
+        </Card>
+      )}
+      <BreedTraits article={article} />
       <Card icon="heart-outline" title={t('breed.temperament')}>
-        <PillTags labels={breed.temperament} />
-        <AppText color="quiet">{t('breed.individualsDiffer')}</AppText>
-      </Card>
-      <Card icon="resize-outline" title={t('breed.typicalAdult')}>
-        {FACTS.map((fact) => (
-          <FactRow key={fact} label={t(`breed.facts.${fact}`)} value={facts[fact]} />
-        ))}
+        {isBreed(article) ? (
+          <>
+            <PillTags labels={temperament} />
+            <AppText color="quiet">{t('breed.individualsDiffer')}</AppText>
+          </>
+        ) : (
+          <AppText>{t('breed.mixed.temperament')}</AppText>
+        )}
       </Card>
       <Card icon="paw-outline" title={t('breed.careTips')}>
-        {breed.careTips.map((tip) => (
+        {careTips.map((tip) => (
           <Bullet key={tip}>
-            <ArticleText>{tip}</ArticleText>
+            <AppText>{tip}</AppText>
           </Bullet>
         ))}
       </Card>

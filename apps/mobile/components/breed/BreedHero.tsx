@@ -1,30 +1,41 @@
-import type { Breed } from '@petbreed/catalog';
+import { isBreed, type Article } from '@petbreed/catalog';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { BreedPortrait } from '@/components/portrait/BreedPortrait';
 import { AppText } from '@/components/ui/AppText';
-import { Art } from '@/components/ui/Art';
+import { useBreedKind } from '@/hooks/identify/useBreedFacts';
 import { themedStyles } from '@/hooks/layout/useTheme';
+import { useBreedText } from '@/hooks/useBreedText';
 
-export const BREED_PICTURE_HEIGHT = 132;
+/** Leaves the back button clear on a screen 320 points wide. */
+export const BREED_PICTURE_HEIGHT = 184;
 
-export function BreedHero({ breed }: { breed: Breed }) {
+export function BreedHero({ article }: { article: Article }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { name, aliases } = useBreedText()(article);
+  const kind = useBreedKind(article);
   return (
     <View style={styles.hero}>
-      <View style={styles.picture}>
-        <Art name={breed.species} size={112} />
-      </View>
+      <BreedPortrait
+        breedId={article.id}
+        species={article.species}
+        size={BREED_PICTURE_HEIGHT}
+        label={t('breed.portrait', { name })}
+      />
+      <AppText variant="caption" color="quiet" centered style={styles.caption}>
+        {t(isBreed(article) ? 'breed.drawing' : 'breed.mixed.drawing')}
+      </AppText>
       <AppText role="heading" variant="hero" centered>
-        {breed.name}
+        {name}
       </AppText>
       <AppText variant="label" color="accent" centered>
-        {t(`common.species.${breed.species}`)} · {t(`breed.sizes.${breed.sizeClass}`)}
+        {kind}
       </AppText>
-      {breed.aliases.length > 0 && (
+      {aliases.length > 0 && (
         <AppText variant="caption" color="quiet" centered>
-          {t('breed.aliases', { names: breed.aliases.join(', ') })}
+          {t('breed.aliases', { names: aliases.join(', ') })}
         </AppText>
       )}
     </View>
@@ -33,12 +44,12 @@ export function BreedHero({ breed }: { breed: Breed }) {
 
 const useStyles = themedStyles(({ colors, space }) => ({
   hero: {
+    alignItems: 'center',
     gap: space.xs,
-    paddingHorizontal: space.lg,
-    paddingBottom: space.xl,
+    padding: space.lg,
     borderBottomWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
-  picture: { height: BREED_PICTURE_HEIGHT, alignItems: 'center', justifyContent: 'flex-end' },
+  caption: { marginTop: space.xs, marginBottom: space.sm },
 }));

@@ -1,46 +1,64 @@
-import type { Breed } from '@petbreed/catalog';
+import { nameKey, type Article } from '@petbreed/catalog';
 import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View, type ListRenderItem } from 'react-native';
+import { FlatList, View } from 'react-native';
 
-import { openBreed } from '@/lib/navigation';
-import { Thumbnail } from '@/components/photo/Thumbnail';
+import { BreedRow } from '@/components/breed/BreedRow';
+import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Row } from '@/components/ui/Row';
 import { useContentStyle } from '@/hooks/layout/useContentStyle';
-import { useRoom } from '@/hooks/layout/useRoom';
 import { themedStyles } from '@/hooks/layout/useTheme';
+import { useBreedText } from '@/hooks/useBreedText';
 
-const BreedRow = memo(function BreedRow({ breed }: { breed: Breed }) {
-  const { t } = useTranslation();
+const Entry = memo(function Entry({ article, letter }: { article: Article; letter?: string }) {
   const styles = useStyles();
-  const { largeText } = useRoom();
   return (
-    <Card flush style={styles.card}>
-      <Row
-        role="link"
-        title={breed.name}
-        subtitle={`${t(`common.species.${breed.species}`)} · ${t(`breed.sizes.${breed.sizeClass}`)}`}
-        leading={!largeText && <Thumbnail fallback={breed.species} size={42} />}
-        onPress={() => openBreed(breed)}
-      />
-    </Card>
+    <>
+      {letter && (
+        <AppText
+          role="heading"
+          aria-level={2}
+          variant="section"
+          color="quiet"
+          style={styles.letter}
+        >
+          {letter}
+        </AppText>
+      )}
+      <Card flush style={styles.card}>
+        <BreedRow article={article} />
+      </Card>
+    </>
   );
 });
 
-const renderBreed: ListRenderItem<Breed> = ({ item }) => <BreedRow breed={item} />;
+interface BreedListProps {
+  articles: readonly Article[];
+  /** Heads each letter's names, for a list that runs A to Z. */
+  lettered: boolean;
+}
 
-export const BreedList = memo(function BreedList({ breeds }: { breeds: readonly Breed[] }) {
+export const BreedList = memo(function BreedList({ articles, lettered }: BreedListProps) {
   const { t } = useTranslation();
-  const list = useRef<FlatList<Breed>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [breeds]);
+  const textOf = useBreedText();
+  const list = useRef<FlatList<Article>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [articles]);
+
+  function letterAbove(index: number) {
+    const [before, own] = [articles[index - 1], articles[index]].map(
+      (article) => article && nameKey(textOf(article).name).charAt(0).toUpperCase(),
+    );
+    return own === before ? undefined : own;
+  }
 
   return (
     <FlatList
       ref={list}
-      data={breeds}
-      renderItem={renderBreed}
+      data={articles}
+      renderItem={({ item, index }) => (
+        <Entry article={item} letter={lettered ? letterAbove(index) : undefined} />
+      )}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -59,6 +77,7 @@ export const BreedList = memo(function BreedList({ breeds }: { breeds: readonly 
   );
 });
 
-const useStyles = themedStyles(() => ({
-  card: { marginBottom: 10 },
+const useStyles = themedStyles(({ space }) => ({
+  letter: { marginVertical: space.xs, marginLeft: space.sm },
+  card: { marginBottom: space.sm },
 }));

@@ -1,19 +1,27 @@
-import { getBreed, matchBreed, searchBreeds, type Species } from '@petbreed/catalog';
+import {
+  breedMeantBy,
+  getBreed,
+  isBreed,
+  mixedBreed,
+  searchBreeds,
+  type Article,
+  type Species,
+} from '@petbreed/catalog';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Field, useField } from '@/components/forms/Field';
 import { PickerControl } from '@/components/forms/PickerControl';
 import { SearchField } from '@/components/ui/SearchField';
+import { useBreedText } from '@/hooks/useBreedText';
 
-function breedNamedBy(text: string, species: Species) {
-  const matches = searchBreeds(text, species);
-  return matches.length === 1 ? matches[0] : matchBreed(species, text);
-}
+/** Mixed/Unknown has no id. */
+const valueOf = (article: Article) => (isBreed(article) ? article.id : '');
 
 /** The picker has no search of its own, so a field above it shortens its list. */
 export function BreedField({ species }: { species: Species }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
+  const textOf = useBreedText();
   const { value, onChange } = useField('breedId');
   const [filter, setFilter] = useState('');
   const [untyped, setUntyped] = useState(value);
@@ -23,7 +31,9 @@ export function BreedField({ species }: { species: Species }) {
     const fallback = filter === '' ? value : untyped;
     setFilter(text);
     setUntyped(fallback);
-    if (text !== '') onChange(breedNamedBy(text, species)?.id ?? fallback);
+    if (text === '') return;
+    const meant = breedMeantBy(text, species);
+    onChange(meant ? valueOf(meant) : fallback);
   }
 
   function choose(breedId: string) {
@@ -31,14 +41,14 @@ export function BreedField({ species }: { species: Species }) {
     onChange(breedId);
   }
 
-  const matches = searchBreeds(filter, species);
+  const matches = searchBreeds(filter, species, i18n.language).filter(isBreed);
   const chosen = getBreed(value);
+  const settled = chosen ? matches.includes(chosen) : breedMeantBy(filter, species) === mixedBreed;
   // The chosen breed stays listed whatever the filter, or the picker would show a different one.
-  const settled = chosen !== undefined && matches.includes(chosen);
   const listed = chosen && !settled ? [chosen, ...matches] : matches;
   const options = [
     { value: '', label: t('pets.mixed') },
-    ...listed.map(({ id, name }) => ({ value: id, label: name })),
+    ...listed.map((breed) => ({ value: breed.id, label: textOf(breed).name })),
   ];
   const found =
     matches.length > 0
