@@ -10,10 +10,12 @@ import { backToIdentify } from '@/lib/navigation';
 
 export default function ResultScreen() {
   const { t } = useTranslation();
-  const { id, from } = useLocalSearchParams<{ id?: string; from?: string }>();
+  const { id = '', from } = useLocalSearchParams<{ id?: string; from?: string }>();
   const record = useResult(id);
 
-  if (record) return <ResultView record={record} reopened={from === 'history'} />;
+  // Zoom changes the photo, and its answer is read from the top like any new one.
+  if (record)
+    return <ResultView key={record.photoUri} record={record} reopened={from === 'history'} />;
   return (
     <Screen back title={t('result.title')} footer={<Disclaimer pinned />}>
       <EmptyState

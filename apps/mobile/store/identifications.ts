@@ -1,16 +1,14 @@
 import { getBreed } from '@petbreed/catalog';
 
-import { newId } from '@/lib/ids';
 import type { Identification } from '@/lib/storedFormat';
 
 import { bestEffort, find, inTurn, put, remove } from './appStore';
 import { settlePendingPhoto } from './pendingPhoto';
 import { droppingPhoto } from './photos';
+import { dropUnsaved, findUnsaved, keepUnsaved } from './unsavedResults';
 
-/** Builds the record for a result. Nothing is stored until `saveIdentification`. */
-export const newIdentification = (
-  result: Pick<Identification, 'photoUri' | 'species' | 'candidates'>,
-): Identification => ({ ...result, id: newId(), createdAt: Date.now(), petId: null });
+/** A result, whether or not it is in History. */
+export const findResult = (id: string) => find('identifications', id) ?? findUnsaved(id);
 
 /**
  * Saves a new result, which takes over the pending photo's file, or restores a removed one.
@@ -20,30 +18,54 @@ export const saveIdentification = (record: Identification) =>
   inTurn(async () => {
     if (record.species === 'none' || find('identifications', record.id)) return;
     await put('identifications', [{ ...record, petId: find('pets', record.petId)?.id ?? null }]);
+    dropUnsaved(record.id);
     await bestEffort(settlePendingPhoto());
   });
 
-/** Deletes the photo too. To be able to restore the record, call `holdPhoto` first. */
+/** Takes a result out of History. It can be saved again until `forgetUnsaved` deletes its photo. */
 export const removeIdentification = (id: string) =>
+  inTurn(async () => {
+    const record = find('identifications', id);
+    if (!record) return;
+    keepUnsaved(record);
+    try {
+      await droppingPhoto(record.photoUri, () => remove('identifications', [id]));
+    } catch (error) {
+      dropUnsaved(id);
+      throw error;
+    }
+  });
+
+/** Changes a result where it is, in History or out of it. */
+async function change(id: string, changes: Partial<Identification>) {
+  const stored = find('identifications', id);
+  const unsaved = findUnsaved(id);
+  if (stored) await put('identifications', [{ ...stored, ...changes }]);
+  else if (unsaved) keepUnsaved({ ...unsaved, ...changes });
+}
+
+export type Answer = Pick<Identification, 'photoUri' | 'species' | 'candidates'>;
+
+/** The new answer may be about another animal, so it is linked to no pet. */
+export const replaceAnswer = (id: string, answer: Answer) =>
   inTurn(() =>
-    droppingPhoto(find('identifications', id)?.photoUri, () => remove('identifications', [id])),
+    droppingPhoto(findResult(id)?.photoUri, () => change(id, { ...answer, petId: null })),
   );
 
 export async function linkIdentification(id: string | undefined, petId: string) {
-  const record = find('identifications', id);
-  if (record) await put('identifications', [{ ...record, petId }]);
+  if (id) await change(id, { petId });
 }
 
-/** Sets the pet's breed, and links the identification to the pet if it is in History. */
+/** Sets the pet's breed, where null is Mixed/Unknown, and links the result to the pet. */
 export const assignToPet = (assignment: {
   identificationId: string;
   petId: string;
-  breedId: string;
+  breedId: string | null;
 }) =>
   inTurn(async () => {
     const { identificationId, petId, breedId } = assignment;
     const pet = find('pets', petId);
-    if (!pet || getBreed(breedId)?.species !== pet.species) {
+    if (!pet || (breedId !== null && getBreed(breedId)?.species !== pet.species)) {
       throw new Error(`The breed ${breedId} cannot be assigned to this pet.`);
     }
     await put('pets', [{ ...pet, breedId, updatedAt: Date.now() }]);

@@ -1,65 +1,120 @@
-import type { IdentifyResponse } from '@petbreed/contract';
 import { create } from 'zustand';
 
-import { discardTemporary } from '@/lib/photoPicker';
-import { httpRecognizer } from '@/lib/recognizer/httpRecognizer';
+import { newId } from '@/lib/ids';
+import { discardTemporary, withResizedPhoto } from '@/lib/photoPicker';
+import { withDeadline } from '@/lib/recognizer/deadline';
 import { RecognitionError } from '@/lib/recognizer/types';
 import { shortlist } from '@/lib/rules/candidates';
+import { UPLOAD_EDGE } from '@/lib/rules/photoSize';
+import type { Region } from '@/lib/rules/region';
 import type { Identification } from '@/lib/storedFormat';
 import { showSaveFailure } from '@/lib/toast';
 
 import { bestEffort } from './appStore';
-import { newIdentification, removeIdentification, saveIdentification } from './identifications';
+import { findResult, replaceAnswer, saveIdentification, type Answer } from './identifications';
+import { discardOriginal, keepOriginal, originalOf } from './originalPhoto';
 import { discardPendingPhoto, keepPendingPhoto } from './pendingPhoto';
-import { photoUriOf } from './photos';
+import { borrowPhoto, holdPhoto, photoUriOf } from './photos';
+import { services } from './services';
+import { forgetUnsaved, keepUnsaved } from './unsavedResults';
 
-interface IdentifyFlow {
-  /** The newest result, which Result draws before it is saved, and even if it never is. */
-  latest?: Identification;
-  /** True from the reply until Result has opened. */
-  unopened: boolean;
-  /** Where "Save to history" is heading while its write is under way. */
-  writing?: { id: string; saved: boolean };
+export interface FreshResult {
+  id: string;
+  /** The whole photo, which Zoom frames however often the answer is replaced. */
+  photo: string;
+  releasePhoto: () => void;
+  opened: boolean;
 }
 
-export const useIdentifyFlow = create<IdentifyFlow>()(() => ({ unopened: false }));
+/** Which result is the newest, from its reply until its Result screen closes. */
+export const useIdentifyFlow = create<{ fresh?: FreshResult }>()(() => ({}));
 
 /** Makes a picked photo the one that waits to be identified, and returns its name. */
-export const keepPickedPhoto = (temporaryUri: string) =>
-  keepPendingPhoto(temporaryUri).finally(() => discardTemporary(temporaryUri));
+export async function keepPickedPhoto(pickedUri: string) {
+  try {
+    const photo = await withResizedPhoto(pickedUri, UPLOAD_EDGE, keepPendingPhoto);
+    await bestEffort(keepOriginal(photo, pickedUri));
+    return photo;
+  } catch (error) {
+    discardTemporary(pickedUri);
+    throw error;
+  }
+}
 
-export async function recognize(photoName: string, signal: AbortSignal) {
-  const uri = await Promise.resolve(photoUriOf(photoName)).catch(() => {
+async function recognize(photo: string, controller: AbortController): Promise<Answer> {
+  const uri = await Promise.resolve(photoUriOf(photo)).catch(() => {
     throw new RecognitionError('photoLost');
   });
-  return httpRecognizer.identify(uri, signal);
-}
-
-export function acceptReply(photoName: string, reply: IdentifyResponse) {
-  const latest = newIdentification({
-    photoUri: photoName,
-    species: reply.species,
-    candidates: shortlist(reply),
+  const reply = await withDeadline(controller, (signal) =>
+    services.recognizer.identify(uri, signal),
+  ).catch((error: unknown) => {
+    // Whatever else a request throws, it did not get through.
+    throw error instanceof RecognitionError ? error : new RecognitionError('offline');
   });
-  useIdentifyFlow.setState({ latest, unopened: true, writing: { id: latest.id, saved: true } });
+  return { photoUri: photo, species: reply.species, candidates: shortlist(reply) };
 }
 
-/** Once per reply: saves it to History or, with no animal in it, lets its photo go. */
-export function markOpened(record: Identification) {
-  const { latest, unopened } = useIdentifyFlow.getState();
-  if (!unopened || latest?.id !== record.id) return;
-  useIdentifyFlow.setState({ unopened: false });
-  void (record.species === 'none' ? bestEffort(discardPendingPhoto()) : setSaved(record, true));
+/** Sends the pending photo, and saves the answer. One that cannot be saved is still shown. */
+export async function identifyPhoto(photo: string, controller: AbortController) {
+  const answer = await recognize(photo, controller);
+  const record: Identification = { ...answer, id: newId(), createdAt: Date.now(), petId: null };
+  keepUnsaved(record);
+  if (record.species === 'none') await bestEffort(discardPendingPhoto());
+  else await saveIdentification(record).catch(showSaveFailure);
+
+  closeFreshResult();
+  useIdentifyFlow.setState({
+    fresh: { id: record.id, photo, releasePhoto: holdPhoto(photo), opened: false },
+  });
+  return answer;
 }
 
-export async function setSaved(record: Identification, saved: boolean) {
-  const writing = { id: record.id, saved };
-  useIdentifyFlow.setState({ writing });
+/** The system may empty the cache at any time, and the stored copy then has to do. */
+async function cropOf(photo: string, region: Region) {
+  const crop = (uri: string) => withResizedPhoto(uri, UPLOAD_EDGE, borrowPhoto, region);
+  const cropStored = async () => crop(await photoUriOf(photo));
+  const original = originalOf(photo);
+  return original ? crop(original).catch(cropStored) : cropStored();
+}
+
+/** Sends part of a result's photo. Only an answer with an animal in it replaces the old one. */
+export async function identifyRegion(
+  { id, photo }: FreshResult,
+  region: Region,
+  controller: AbortController,
+) {
+  const crop = await cropOf(photo, region);
   try {
-    await (saved ? saveIdentification(record) : removeIdentification(record.id));
-  } catch {
-    showSaveFailure();
+    const answer = await recognize(crop.name, controller);
+    const before = findResult(id);
+    if (!before || answer.species === 'none') return answer;
+
+    await replaceAnswer(id, answer);
+    // Otherwise "Save to history" stays as the user left it.
+    if (before.species === 'none')
+      await saveIdentification({ ...before, ...answer }).catch(showSaveFailure);
+    return answer;
+  } finally {
+    crop.release();
   }
-  if (useIdentifyFlow.getState().writing === writing)
-    useIdentifyFlow.setState({ writing: undefined });
+}
+
+export function openResult(id: string) {
+  const { fresh } = useIdentifyFlow.getState();
+  if (fresh?.id === id) useIdentifyFlow.setState({ fresh: { ...fresh, opened: true } });
+}
+
+/** Lets go of whatever only this result's screen kept. */
+export function closeResult(id: string) {
+  void forgetUnsaved(id);
+  const { fresh } = useIdentifyFlow.getState();
+  if (fresh?.id !== id) return;
+  useIdentifyFlow.setState({ fresh: undefined });
+  fresh.releasePhoto();
+  discardOriginal(fresh.photo);
+}
+
+export function closeFreshResult() {
+  const { fresh } = useIdentifyFlow.getState();
+  if (fresh) closeResult(fresh.id);
 }

@@ -5,6 +5,9 @@ import { droppingPhoto, withPhotoCopy } from './photos';
 
 const pendingPhoto = () => find('pendingPhotos', ONLY)?.photoUri;
 
+const replacePendingPhoto = (photoUri: string) =>
+  droppingPhoto(pendingPhoto(), () => put('pendingPhotos', [{ id: ONLY, photoUri }]));
+
 /** The name of the one photo that waits to be identified. It survives a restart. */
 export const usePendingPhoto = () => useAppStore((state) => state.pendingPhotos[0]?.photoUri);
 
@@ -12,13 +15,17 @@ export const usePendingPhoto = () => useAppStore((state) => state.pendingPhotos[
 export const keepPendingPhoto = (sourceUri: string) =>
   inTurn(() =>
     withPhotoCopy(sourceUri, async (photoUri) => {
-      await droppingPhoto(pendingPhoto(), () => put('pendingPhotos', [{ id: ONLY, photoUri }]));
+      await replacePendingPhoto(photoUri);
       return photoUri;
     }),
   );
 
 export const discardPendingPhoto = () =>
   inTurn(() => droppingPhoto(pendingPhoto(), () => remove('pendingPhotos', [ONLY])));
+
+/** Undoes a discard, while the photo is held. */
+export const restorePendingPhoto = (photoUri: string) =>
+  inTurn(() => replacePendingPhoto(photoUri));
 
 /** Once a History record owns the pending photo's file, the photo no longer waits. */
 export async function settlePendingPhoto() {

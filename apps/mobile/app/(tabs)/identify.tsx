@@ -11,22 +11,25 @@ import { useIdentify } from '@/hooks/identify/useIdentify';
 
 export default function IdentifyScreen() {
   const { t } = useTranslation();
-  const { photoUri, hasPhoto, progress, problem, failure, pick, send, cancel, discard } =
+  const { photoUri, hasPhoto, progress, problem, error, pick, send, cancel, discard } =
     useIdentify();
 
   return (
     <Screen title={t('common.tabs.identify')} action={<HistoryButton />}>
+      <PhotoProblemNotice
+        problem={problem}
+        note={hasPhoto ? t('identify.earlierPhoto') : undefined}
+      />
       <Viewfinder
         photoUri={photoUri}
         empty={!hasPhoto && !progress}
         compact={problem !== undefined}
         onDiscard={hasPhoto && !progress ? discard : undefined}
       />
-      <PhotoProblemNotice problem={problem} />
       {progress ? (
         <Analysing progress={progress} onCancel={cancel} />
       ) : (
-        <IdentifyActions hasPhoto={hasPhoto} failure={failure} onSend={send} onPick={pick} />
+        <IdentifyActions hasPhoto={hasPhoto} error={error} onSend={send} onPick={pick} />
       )}
       <AppText variant="caption" color="quiet" centered>
         {t('identify.privacy')}

@@ -5,32 +5,31 @@ import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Thumbnail } from '@/components/photo/Thumbnail';
-import { headline, percentText, resemblanceText } from '@/components/result/verdictText';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { deleteWithUndo } from '@/hooks/identify/useHistory';
+import { useResultText } from '@/hooks/identify/useResultText';
 import { useRoom } from '@/hooks/layout/useRoom';
 import { themedStyles } from '@/hooks/layout/useTheme';
-import { formatDate } from '@/lib/rules/dates';
+import { useFormats } from '@/hooks/useFormats';
 import type { Identification } from '@/lib/storedFormat';
-import { verdictOf } from '@/lib/rules/verdict';
+
+/** A drag to the right is left to iOS, whose swipe back it is. */
+const NEVER = Number.MAX_SAFE_INTEGER;
 
 export const HistoryRow = memo(function HistoryRow({ record }: { record: Identification }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const { largeText } = useRoom();
   const swipeable = useRef<SwipeableMethods>(null);
   // In a browser, the mouse drag that swipes a row also ends in a click.
   const dragged = useRef(false);
-  const verdict = verdictOf(record);
-  const best = record.candidates[0];
-  const certainty =
-    best && (verdict.kind === 'unsure' ? t('history.unsure') : resemblanceText(t, best));
-  const score = best && `${percentText(t, best)} · ${certainty}`;
-  const date = formatDate(record.createdAt, i18n.language);
+  const text = useResultText();
+  const summary = text.summary(record);
+  const date = useFormats().date(record.createdAt);
 
   const open = () => {
     if (!dragged.current)
@@ -45,6 +44,7 @@ export const HistoryRow = memo(function HistoryRow({ record }: { record: Identif
       ref={swipeable}
       containerStyle={styles.container}
       rightThreshold={96}
+      dragOffsetFromLeftEdge={NEVER}
       renderRightActions={() => (
         <View aria-hidden style={styles.delete}>
           <Icon name="trash-outline" color="danger" />
@@ -60,8 +60,8 @@ export const HistoryRow = memo(function HistoryRow({ record }: { record: Identif
       <Card flush>
         <Row
           role="link"
-          title={best?.name ?? headline(t, verdict)}
-          subtitle={score ? `${score}\n${date}` : date}
+          title={text.title(record)}
+          subtitle={summary ? `${summary}\n${date}` : date}
           leading={<Thumbnail name={record.photoUri} size={largeText ? 40 : 56} />}
           trailing={largeText ? false : undefined}
           accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}

@@ -4,7 +4,7 @@ import { AccessibilityInfo, ActivityIndicator, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import type { Progress } from '@/hooks/identify/useIdentify';
+import type { Progress } from '@/hooks/identify/useRecognition';
 import { themedStyles, useTheme } from '@/hooks/layout/useTheme';
 
 export function Analysing({ progress, onCancel }: { progress: Progress; onCancel: () => void }) {

@@ -2,38 +2,31 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { useRoom } from '@/hooks/layout/useRoom';
 import { themedStyles } from '@/hooks/layout/useTheme';
 import type { PhotoSource } from '@/lib/photoPicker';
-import type { FailureReason } from '@/lib/recognizer/types';
+
+import { FailureNotice } from './FailureNotice';
 
 interface IdentifyActionsProps {
   hasPhoto: boolean;
-  failure?: Exclude<FailureReason, 'photoLost'>;
+  error: Error | null;
   onSend: () => void;
   onPick: (source: PhotoSource) => void;
 }
 
-export function IdentifyActions({ hasPhoto, failure, onSend, onPick }: IdentifyActionsProps) {
+export function IdentifyActions({ hasPhoto, error, onSend, onPick }: IdentifyActionsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const sideBySide = !useRoom().largeText && hasPhoto;
   const icons = !useRoom().narrow || !sideBySide;
   return (
     <>
-      {failure && (
-        <Notice
-          tone="danger"
-          icon="cloud-offline-outline"
-          title={t('identify.failed')}
-          message={t(`identify.reason.${failure}`)}
-        />
-      )}
+      {error && <FailureNotice error={error} />}
       {hasPhoto && (
         <Button
-          label={failure ? t('common.retry') : t('identify.send')}
-          icon={failure ? 'refresh' : 'scan'}
+          label={error ? t('common.retry') : t('identify.send')}
+          icon={error ? 'refresh' : 'scan'}
           onPress={onSend}
         />
       )}

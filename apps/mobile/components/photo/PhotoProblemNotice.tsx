@@ -5,7 +5,13 @@ import { Platform } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
 import type { PhotoProblem } from '@/lib/photoPicker';
 
-export function PhotoProblemNotice({ problem }: { problem: PhotoProblem | undefined }) {
+interface PhotoProblemNoticeProps {
+  problem: PhotoProblem | undefined;
+  /** Ends the message. */
+  note?: string;
+}
+
+export function PhotoProblemNotice({ problem, note }: PhotoProblemNoticeProps) {
   const { t } = useTranslation();
   if (!problem) return null;
   // A web page cannot open the browser's settings.
@@ -18,7 +24,7 @@ export function PhotoProblemNotice({ problem }: { problem: PhotoProblem | undefi
     <Notice
       tone="danger"
       title={t(`photo.${problem}.title`)}
-      message={t(`photo.${problem}.message`)}
+      message={[t(`photo.${problem}.message`), note].filter(Boolean).join(' ')}
       action={inSettings ? openSettings : undefined}
     />
   );

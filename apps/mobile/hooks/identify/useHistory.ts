@@ -6,7 +6,7 @@ import type { Identification } from '@/lib/storedFormat';
 import { hideToast, showSaveFailure, showToast } from '@/lib/toast';
 import { useAppStore } from '@/store/appStore';
 import { removeIdentification, saveIdentification } from '@/store/identifications';
-import { holdPhoto } from '@/store/photos';
+import { forgetUnsaved } from '@/store/unsavedResults';
 
 /** Past results, newest first. */
 export function useHistory(): Identification[] {
@@ -16,26 +16,34 @@ export function useHistory(): Identification[] {
   return useMemo(() => [...records].sort((a, b) => b.createdAt - a.createdAt), [records]);
 }
 
-/** Deletes a record, and keeps its photo for as long as Undo is on offer. False if it failed. */
+/** Every row that the Undo on screen would bring back. */
+let undoable: Identification[] = [];
+
+/** Deletes a record, and adds it to the Undo that is on offer. False if it failed. */
 export async function deleteWithUndo(
   record: Identification,
   stillOnHistory: () => boolean,
 ): Promise<boolean> {
-  const releasePhoto = holdPhoto(record.photoUri);
   try {
     await removeIdentification(record.id);
   } catch {
-    releasePhoto();
     showSaveFailure();
     return false;
   }
-  showToast(i18n.t('history.deleted'), {
+  const rows = [...undoable, record];
+  undoable = rows;
+  showToast(i18n.t('history.deleted', { count: rows.length }), {
     position: stillOnHistory() ? 'bottom' : 'top',
     action: {
       label: i18n.t('common.undo'),
-      onPress: () => void saveIdentification(record).catch(showSaveFailure),
+      onPress: () => void Promise.all(rows.map(saveIdentification)).catch(showSaveFailure),
     },
-    onGone: releasePhoto,
+    onGone() {
+      // A later swipe has taken these rows over.
+      if (undoable !== rows) return;
+      undoable = [];
+      for (const { id } of rows) void forgetUnsaved(id);
+    },
   });
   return true;
 }

@@ -1,37 +1,39 @@
-import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import * as Haptics from 'expo-haptics';
+import { useEffect, useState } from 'react';
 
-import { withDeadline } from '@/lib/recognizer/deadline';
-import { RecognitionError, type FailureReason } from '@/lib/recognizer/types';
-import { acceptReply, recognize } from '@/store/identifyFlow';
+import type { Answer } from '@/store/identifications';
 
 const SLOW_AFTER_MS = 8000;
+const mutationKey = ['identify'];
 
-interface Attempt {
-  photo: string;
+export type Progress = 'preparing' | 'analysing' | 'slow';
+
+interface Attempt<Subject> {
+  subject: Subject;
   controller: AbortController;
 }
 
-// Whatever else a request throws, it did not get through.
-const reasonOf = (error: Error): FailureReason =>
-  error instanceof RecognitionError ? error.reason : 'offline';
+const { Success, Warning } = Haptics.NotificationFeedbackType;
 
-/** The one request: at most one at a time, for the photo that waits, and only when asked. */
-export function useRecognition(pendingPhoto: string | undefined) {
-  const running = useRef<Attempt>(undefined);
-  const [slowAttempt, setSlowAttempt] = useState<Attempt>();
+/** A request to the recognizer: one at a time, only when asked, and ended with its screen. */
+export function useRecognition<Subject>(
+  identify: (subject: Subject, controller: AbortController) => Promise<Answer>,
+) {
+  const client = useQueryClient();
+  const [slowAttempt, setSlowAttempt] = useState<Attempt<Subject>>();
   const {
     mutate,
     reset,
     isPending,
     error,
+    data,
     variables: attempt,
   } = useMutation({
-    mutationFn: async ({ photo, controller }: Attempt) =>
-      acceptReply(photo, await withDeadline(controller, (signal) => recognize(photo, signal))),
-    onSettled: (_reply, _error, ended) => {
-      if (running.current === ended) running.current = undefined;
-    },
+    mutationKey,
+    mutationFn: ({ subject, controller }: Attempt<Subject>) => identify(subject, controller),
+    onSuccess: ({ species }) =>
+      void Haptics.notificationAsync(species === 'none' ? Warning : Success),
     // By default an offline request would wait, and then send the photo with no tap.
     networkMode: 'always',
     retry: false,
@@ -43,27 +45,22 @@ export function useRecognition(pendingPhoto: string | undefined) {
     return () => clearTimeout(timer);
   }, [isPending, attempt]);
 
-  // A request ends with its photo, which "Delete all data" can take away, and with the screen.
-  useEffect(
-    () => () => {
-      if (running.current?.photo === pendingPhoto) running.current?.controller.abort();
-    },
-    [pendingPhoto],
-  );
+  useEffect(() => () => attempt?.controller.abort(), [attempt]);
 
+  const progress: Progress = slowAttempt === attempt ? 'slow' : 'analysing';
   return {
-    analysing: isPending,
-    slow: isPending && slowAttempt === attempt,
-    failure: error && attempt?.photo === pendingPhoto ? reasonOf(error) : undefined,
-    start(photo: string) {
-      if (running.current) return;
-      running.current = { photo, controller: new AbortController() };
-      mutate(running.current);
+    subject: attempt?.subject,
+    progress: isPending ? progress : undefined,
+    answer: data,
+    error,
+    start(subject: Subject, onAnswer?: (answer: Answer) => void) {
+      if (client.isMutating({ mutationKey })) return;
+      mutate({ subject, controller: new AbortController() }, { onSuccess: onAnswer });
     },
+    /** Aborts the request, or forgets how the last one ended. */
     cancel() {
+      attempt?.controller.abort();
       reset();
-      running.current?.controller.abort();
-      running.current = undefined;
     },
   };
 }

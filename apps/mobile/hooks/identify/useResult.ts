@@ -1,38 +1,42 @@
-import { useEffect, useState } from 'react';
+import { router } from 'expo-router';
+import { startTransition, useEffect, useOptimistic } from 'react';
 
-import { useAfterFirstFrame } from '@/hooks/layout/useAfterFirstFrame';
 import type { Identification } from '@/lib/storedFormat';
+import { showSaveFailure } from '@/lib/toast';
 import { useAppStore } from '@/store/appStore';
-import { markOpened, setSaved, useIdentifyFlow } from '@/store/identifyFlow';
-import { holdPhoto } from '@/store/photos';
+import { removeIdentification, saveIdentification } from '@/store/identifications';
+import { closeResult, openResult, useIdentifyFlow } from '@/store/identifyFlow';
+import { useUnsavedResults } from '@/store/unsavedResults';
 
-const useStoredResult = (id: string | undefined) =>
+const useStoredResult = (id: string) =>
   useAppStore((state) => state.identifications.find((record) => record.id === id));
 
-/** The result with this id, new or from History. It stays on screen when its record is removed. */
-export function useResult(id: string | undefined): Identification | undefined {
+/** The result that a Result screen shows. One that is not in History lasts as long as the screen. */
+export function useResult(id: string): Identification | undefined {
   const stored = useStoredResult(id);
-  const latest = useIdentifyFlow((flow) => (flow.latest?.id === id ? flow.latest : undefined));
-  const [lastStored, setLastStored] = useState(stored);
-  if (stored && stored !== lastStored) setLastStored(stored);
-
-  const record = [stored, lastStored, latest].find((known) => known?.id === id);
-  const photo = record?.photoUri;
-  useEffect(() => (photo ? holdPhoto(photo) : undefined), [photo]);
-  // Saving redraws Identify behind this screen, which can wait a frame.
-  const drawn = useAfterFirstFrame();
+  const unsaved = useUnsavedResults((results) => results[id]?.record);
   useEffect(() => {
-    if (drawn && latest) markOpened(latest);
-  }, [drawn, latest]);
-  return record;
+    openResult(id);
+    return () => closeResult(id);
+  }, [id]);
+  return stored ?? unsaved;
 }
 
 export function useSaveToHistory(record: Identification) {
-  const inHistory = useStoredResult(record.id) !== undefined;
-  const writing = useIdentifyFlow((flow) => flow.writing);
+  const [saved, showSaved] = useOptimistic(useStoredResult(record.id) !== undefined);
   return {
-    saved: writing?.id === record.id ? writing.saved : inHistory,
-
-    setSaved: (saved: boolean) => void setSaved(record, saved),
+    saved,
+    setSaved: (wanted: boolean) =>
+      startTransition(async () => {
+        showSaved(wanted);
+        const write = wanted ? saveIdentification(record) : removeIdentification(record.id);
+        await write.catch(showSaveFailure);
+      }),
   };
+}
+
+/** What opens "Zoom in on the animal", for a fresh result only. */
+export function useZoomEntry({ id }: Identification) {
+  const fresh = useIdentifyFlow((flow) => flow.fresh?.id === id);
+  return fresh ? () => router.navigate('/zoom') : undefined;
 }

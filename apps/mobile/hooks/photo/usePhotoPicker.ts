@@ -10,8 +10,8 @@ import {
 } from '@/lib/photoPicker';
 
 /**
- * Take photo and Choose photo, for any screen. `onPhoto` owns the temporary JPEG that it is given,
- * and ends with `discardTemporary`; if it rejects, the user is told that the photo was not kept.
+ * Take photo and Choose photo, for any screen. `onPhoto` owns the temporary file that it is given
+ * (see `PickOutcome`). If it rejects, the user is told why the photo was not kept.
  */
 export function usePhotoPicker(onPhoto: (uri: string) => unknown) {
   const open = useRef(false);
@@ -28,9 +28,11 @@ export function usePhotoPicker(onPhoto: (uri: string) => unknown) {
     open.current = true;
     setProblem(undefined);
     try {
-      const outcome = await pickPhoto(source, () => setPreparing(true));
+      const outcome = await pickPhoto(source);
       setProblem(outcome.problem);
-      if (outcome.uri) await onPhoto(outcome.uri);
+      if (!outcome.uri) return;
+      setPreparing(true);
+      await onPhoto(outcome.uri);
     } catch (error) {
       setProblem(problemOf(error));
     } finally {

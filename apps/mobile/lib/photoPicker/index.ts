@@ -1,16 +1,21 @@
+import { reloadAppAsync } from 'expo';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 
-import { UPLOAD_EDGE } from '@/lib/rules/photoSize';
+import { WHOLE } from '@/lib/rules/region';
 
 import { resizePhoto } from './resize';
-import { discardTemporary } from './temporary';
+import { claimUndelivered, discardTemporary, sweepTemporaries } from './temporary';
 
-export { discardTemporary, sweepTemporaries } from './temporary';
+export { discardTemporary, setAside, sweepTemporaries } from './temporary';
 
 export type PhotoSource = 'camera' | 'library';
 export type PhotoProblem = `${PhotoSource}Denied` | 'cameraUnavailable' | 'unreadable' | 'notKept';
 
-/** `uri` is a temporary JPEG, which the caller copies and then discards. Neither: cancelled. */
+/**
+ * `uri` is a temporary copy of the original, metadata and all: the caller keeps what
+ * `withResizedPhoto` makes of it, and then discards it. With neither field, the user cancelled.
+ */
 export interface PickOutcome {
   uri?: string;
   problem?: PhotoProblem;
@@ -31,39 +36,37 @@ const SOURCES = {
   },
 } as const;
 
+let awaitingPicker = false;
+
 /** Never prompts. Access to selected photos only counts as access. */
 export const hasAccess = async (source: PhotoSource) => (await SOURCES[source].check()).granted;
 
-/** Asks for permission, opens the camera or library, and resizes. `onChosen` precedes the resize. */
-export async function pickPhoto(source: PhotoSource, onChosen?: () => void): Promise<PickOutcome> {
+/** Asks for permission, and opens the camera or library. */
+export async function pickPhoto(source: PhotoSource): Promise<PickOutcome> {
   const { request, open, failure } = SOURCES[source];
   try {
     if (!(await request()).granted) return { problem: `${source}Denied` };
-    const result = await open();
-    if (!result.canceled) onChosen?.();
-    return await prepare(result);
+    awaitingPicker = true;
+    return { uri: (await open()).assets?.[0]?.uri };
   } catch {
     return { problem: failure };
-  }
-}
-
-/** The photo taken just before Android destroyed the app behind the camera. Readable only once. */
-export async function recoverPhoto(): Promise<PickOutcome> {
-  const result = await ImagePicker.getPendingResultAsync();
-  if (!result) return {};
-  return 'code' in result ? { problem: 'unreadable' } : prepare(result);
-}
-
-async function prepare(result: ImagePicker.ImagePickerResult): Promise<PickOutcome> {
-  const original = result.assets?.[0]?.uri;
-  if (!original) return {};
-  try {
-    return { uri: await resizePhoto(original, UPLOAD_EDGE) };
-  } catch {
-    return { problem: 'unreadable' };
   } finally {
-    discardTemporary(original);
+    awaitingPicker = false;
   }
+}
+
+/**
+ * Once at each start: clears the last run's temporary copies, and finds the photo that was taken
+ * while Android destroyed the app. `getPendingResultAsync` has none once the process was killed.
+ */
+export async function recoverPhoto(): Promise<PickOutcome> {
+  const android = Platform.OS === 'android';
+  const uri = android ? claimUndelivered() : undefined;
+  sweepTemporaries(uri);
+  // Only the activity was destroyed. The picker still waits for it, and would answer every later
+  // call with "cancelled". The reloaded app finds the photo again.
+  if (android && awaitingPicker) return new Promise(() => void reloadAppAsync());
+  return { uri };
 }
 
 export class UnreadablePhotoError extends Error {}
@@ -76,8 +79,9 @@ export async function withResizedPhoto<T>(
   uri: string,
   longEdge: number,
   keep: (jpegUri: string) => Promise<T>,
+  region = WHOLE,
 ): Promise<T> {
-  const jpegUri = await resizePhoto(uri, longEdge).catch((cause: unknown) => {
+  const jpegUri = await resizePhoto(uri, longEdge, region).catch((cause: unknown) => {
     throw new UnreadablePhotoError('The file could not be read as a photo.', { cause });
   });
   return keep(jpegUri).finally(() => discardTemporary(jpegUri));

@@ -12,11 +12,13 @@ export function withDeadline<T>(
 ): Promise<T> {
   let timer: ReturnType<typeof setTimeout>;
   return new Promise<T>((resolve, reject) => {
+    const cancelled = () => reject(new Error('Cancelled'));
+    if (controller.signal.aborted) return cancelled();
     timer = setTimeout(() => {
       reject(new RecognitionError('tooSlow'));
       controller.abort();
     }, TIMEOUT_MS);
-    controller.signal.addEventListener('abort', () => reject(new Error('Cancelled')));
+    controller.signal.addEventListener('abort', cancelled);
     request(controller.signal).then(resolve, reject);
   }).finally(() => clearTimeout(timer));
 }

@@ -14,6 +14,7 @@ const REASONS: Partial<Record<number, FailureReason>> = {
   429: 'busy',
   503: 'busy',
   504: 'tooSlow',
+  511: 'signIn',
 };
 
 export const httpRecognizer: Recognizer = {

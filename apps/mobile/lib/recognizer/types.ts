@@ -6,7 +6,7 @@ export interface Recognizer {
 }
 
 export type FailureReason =
-  'offline' | 'tooSlow' | 'busy' | 'refused' | 'serviceError' | 'badReply' | 'photoLost';
+  'offline' | 'tooSlow' | 'busy' | 'refused' | 'serviceError' | 'badReply' | 'signIn' | 'photoLost';
 
 export class RecognitionError extends Error {
   constructor(readonly reason: FailureReason) {

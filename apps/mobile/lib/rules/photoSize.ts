@@ -8,7 +8,7 @@ export interface Size {
 }
 
 /** The same shape, at most `longEdge` on its long edge, and never enlarged. */
-export function uploadSize({ width, height }: Size, longEdge = UPLOAD_EDGE): Size {
+export function fittedSize({ width, height }: Size, longEdge: number): Size {
   const scale = Math.min(1, longEdge / Math.max(width, height));
   const scaled = (edge: number) => Math.max(1, Math.round(edge * scale));
   return { width: scaled(width), height: scaled(height) };

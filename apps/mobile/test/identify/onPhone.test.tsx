@@ -1,29 +1,33 @@
 import '../support/mockNativePicker';
 
 import { configure } from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
 import * as Linking from 'expo-linking';
 import { router } from 'expo-router';
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
-import { AccessibilityInfo, AppState } from 'react-native';
+import { AccessibilityInfo, AppState, Dimensions } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 
-import { httpRecognizer } from '@/lib/recognizer/httpRecognizer';
-import { useIdentifyFlow } from '@/store/identifyFlow';
+import { services } from '@/store/services';
 
 import { localRecognizer } from '../doubles/localRecognizer';
 import { cachedFiles, picked, picker, setPermission } from '../doubles/nativePicker';
 import { createDevice, settled, storeRecords } from '../support/device';
 import { anIdentification, aSettings } from '../support/records';
 
-// What only a phone does: permissions, screen-reader calls, and Android's killing of the app.
+// What only a phone does: permissions, haptics and screen-reader calls.
 
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   openSettings: jest.fn(),
 }));
 
+jest.mock('expo-haptics');
+
 configure({ asyncUtilTimeout: 20_000 });
 
-const identify = jest.spyOn(httpRecognizer, 'identify');
+const identify = jest.fn();
+services.recognizer = { identify };
 const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
 const pass = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
 const comeToForeground = () =>
@@ -42,10 +46,7 @@ async function open(initialUrl: string, records = {}) {
   return device;
 }
 
-beforeEach(() => {
-  jest.clearAllMocks();
-  useIdentifyFlow.setState(useIdentifyFlow.getInitialState(), true);
-});
+beforeEach(() => jest.clearAllMocks());
 
 test('acceptance check 11: with the library denied, Choose photo shows "Open settings"', async () => {
   setPermission(false);
@@ -81,6 +82,10 @@ test('a double tap takes one photo, whose result is announced with the disclaime
   );
   expect(storeRecords().identifications).toHaveLength(1);
   expect(photos.files.size).toBe(1);
+  expect(jest.mocked(Haptics.notificationAsync).mock.calls).toEqual([['success']]);
+
+  await press('Back');
+  await pass(1000);
   expect(cachedFiles()).toEqual([]);
 });
 
@@ -112,18 +117,10 @@ test('a reply that comes after Cancel does nothing', async () => {
   await pass(1000);
 
   expect(identify.mock.calls[0][1].aborted).toBe(true);
+  expect(Haptics.notificationAsync).not.toHaveBeenCalled();
   expect(screen).toHavePathname('/identify');
   expect(screen.getByText('Identify this photo')).toBeOnTheScreen();
   expect(storeRecords().identifications).toEqual([]);
-});
-
-test('a photo taken while Android killed the app waits on Identify, unsent', async () => {
-  picker.getPendingResultAsync.mockResolvedValueOnce(picked());
-  await open('/');
-  await screen.findByText('Identify this photo');
-  expect(screen).toHavePathname('/identify');
-  expect(identify).not.toHaveBeenCalled();
-  expect(cachedFiles()).toEqual([]);
 });
 
 test('a result that cannot be saved is still shown, says so, and keeps its photo', async () => {
@@ -134,7 +131,7 @@ test('a result that cannot be saved is still shown, says so, and keeps its photo
   });
   await press('Take photo');
   await screen.findByText(/could not be saved/);
-  expect(screen.getByRole('switch')).not.toBeChecked();
+  expect(await screen.findByRole('switch')).not.toBeChecked();
   expect(storeRecords().pendingPhotos).toHaveLength(1);
 
   fireEvent.press(screen.getByRole('switch'));
@@ -155,4 +152,15 @@ test('a screen reader can delete from History, and the photo goes when Undo laps
   await pass(9000);
   await act(settled);
   expect(photos.files.size).toBe(0);
+});
+
+test('a History row leaves a drag to the right to iOS’s swipe back', async () => {
+  await open('/history', { identifications: [anIdentification()] });
+  await screen.findByRole('link', { name: /Beagle/ });
+  const [pan] = screen
+    .UNSAFE_getAllByType(GestureDetector)
+    .map(({ props }) => props.gesture.config)
+    .filter((config) => 'activeOffsetXEnd' in config);
+  expect(pan.activeOffsetXStart).toBe(-10);
+  expect(pan.activeOffsetXEnd).toBeGreaterThan(Dimensions.get('window').width);
 });

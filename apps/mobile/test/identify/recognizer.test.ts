@@ -40,6 +40,7 @@ test.each([
   [408, '', 'tooSlow'],
   [429, '', 'busy'],
   [503, '', 'busy'],
+  [511, '<html>', 'signIn'],
   [404, '', 'serviceError'],
   [500, '', 'serviceError'],
   [200, '<html>Sign in to the Wi-Fi</html>', 'badReply'],

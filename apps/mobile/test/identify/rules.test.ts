@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { formatHeightRange, formatWeightRange } from '@/lib/rules/breedRanges';
-import { uploadSize } from '@/lib/rules/photoSize';
+import { fittedSize, UPLOAD_EDGE } from '@/lib/rules/photoSize';
 import { vetSigns } from '@/lib/rules/vetSigns';
 import { vet } from '@/locales/en';
 
@@ -10,7 +10,7 @@ const SEEDED = { seed: 7 };
 test('an upload keeps its shape, fits 1024 px and is never enlarged', () => {
   const edge = fc.integer({ min: 1, max: 20_000 });
   const property = fc.property(edge, edge, (width, height) => {
-    const size = uploadSize({ width, height });
+    const size = fittedSize({ width, height }, UPLOAD_EDGE);
     const long = Math.max(width, height);
     expect(Math.max(size.width, size.height)).toBe(Math.min(1024, long));
     expect(Math.min(size.width, size.height)).toBeGreaterThan(0);

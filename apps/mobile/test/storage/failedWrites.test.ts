@@ -7,6 +7,7 @@ import { deletePet, savePet } from '@/store/pets';
 import { borrowPhoto } from '@/store/photos';
 import * as reminders from '@/store/reminders';
 import { updateSettings } from '@/store/settings';
+import { forgetUnsaved } from '@/store/unsavedResults';
 
 import { launchWith, photoNames, settled, storeRecords } from '../support/device';
 import * as make from '../support/records';
@@ -57,7 +58,7 @@ const ACTIONS: Record<string, () => Promise<unknown>> = {
   'discard the pending photo': discardPendingPhoto,
   'save a result': () =>
     saveIdentification(make.anIdentification({ id: 'new', photoUri: 'pending.jpg' })),
-  'remove a result': () => removeIdentification('result'),
+  'remove a result': () => removeIdentification('result').then(() => forgetUnsaved('result')),
   'assign a breed': () => assignToPet({ identificationId: 'result', petId: 'rex', breedId: 'pug' }),
   'delete all data': eraseAllData,
 };

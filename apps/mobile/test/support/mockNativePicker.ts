@@ -7,5 +7,9 @@ jest.mock('expo-image-manipulator/src/NativeImageManipulatorModule', () => ({
   __esModule: true,
   default: require('../doubles/nativePicker').manipulator,
 }));
+jest.mock('expo-image/src/ImageModule', () => ({
+  __esModule: true,
+  default: require('../doubles/nativePicker').imageLoader,
+}));
 
 beforeEach(() => require('../doubles/nativePicker').resetPicker());

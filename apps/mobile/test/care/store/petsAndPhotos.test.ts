@@ -2,7 +2,8 @@ import { saveEntry } from '@/store/entries';
 import { assignToPet, removeIdentification, saveIdentification } from '@/store/identifications';
 import { keepPendingPhoto } from '@/store/pendingPhoto';
 import { deletePet, savePet } from '@/store/pets';
-import { borrowPhoto, holdPhoto } from '@/store/photos';
+import { borrowPhoto } from '@/store/photos';
+import { forgetUnsaved } from '@/store/unsavedResults';
 
 import { launchWith, settled, storeRecords } from '../../support/device';
 import { anEntry, anIdentification, aPet } from '../../support/records';
@@ -32,13 +33,12 @@ test('"no cat or dog" is never saved', async () => {
 test.each([
   ['restored', () => saveIdentification(result), ['result.jpg']],
   ['not restored', async () => {}, []],
-])('a removed result that is %s while its photo is held', async (_, undo, files) => {
+])('a removed result that is %s before it is forgotten', async (_, undo, files) => {
   const { photos } = await launchWith({ identifications: [result] });
-  const release = holdPhoto(result.photoUri);
   await removeIdentification(result.id);
   expect(await photos.list()).toEqual(['result.jpg']);
   await undo();
-  release();
+  await forgetUnsaved(result.id);
   await settled();
   expect(await photos.list()).toEqual(files);
 });

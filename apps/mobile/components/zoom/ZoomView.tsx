@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import { Analysing } from '@/components/identify/Analysing';
+import { FailureNotice } from '@/components/identify/FailureNotice';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { useZoom } from '@/hooks/identify/useZoom';
+import { useRoom } from '@/hooks/layout/useRoom';
+import type { FreshResult } from '@/store/identifyFlow';
+
+import { FrameButtons } from './FrameButtons';
+import { FramedPhoto } from './FramedPhoto';
+
+export function ZoomView({ result }: { result: FreshResult }) {
+  const { t } = useTranslation();
+  const { largeText } = useRoom();
+  const { region, setRegion, progress, error, foundNothing, send, cancel } = useZoom(result);
+  const frame = { region, onChange: setRegion, disabled: progress !== undefined };
+
+  return (
+    <Screen back title={t(largeText ? 'identify.zoom.short' : 'identify.zoom.open')}>
+      {error && <FailureNotice error={error} />}
+      {foundNothing && (
+        <Notice
+          tone="danger"
+          title={t('identify.zoom.nothing.title')}
+          message={t('identify.zoom.nothing.message')}
+        />
+      )}
+      <FramedPhoto photo={result.photo} {...frame} />
+      {progress ? (
+        <Analysing progress={progress} onCancel={cancel} />
+      ) : (
+        <>
+          <FrameButtons {...frame} />
+          <Button
+            label={error ? t('common.retry') : t('identify.zoom.send')}
+            icon={error ? 'refresh' : 'scan'}
+            onPress={send}
+          />
+        </>
+      )}
+      <AppText variant="caption" color="quiet" centered>
+        {t('identify.zoom.hint')}
+      </AppText>
+    </Screen>
+  );
+}
