@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import {
   breeds,
@@ -103,6 +104,19 @@ describe('figures', () => {
     ['german-wirehaired-pointer', 14],
   ])("the %s's lifespan ends at %d, below its source's", (id, years) => {
     expect(getBreed(id).lifespanYears.max).toBe(years);
+  });
+
+  test('each listed correction is to a real figure that differs from its source', () => {
+    const [, ...rows] = readFileSync(new URL('../data/corrections.tsv', import.meta.url), 'utf8')
+      .trim()
+      .split('\n');
+    const unchanged = rows.filter((row) => {
+      const [id, field, source] = row.split('\t');
+      const { min, max } = getBreed(id)[field];
+      return source === `${min}-${max}`;
+    });
+    expect(rows).not.toEqual([]);
+    expect(unchanged).toEqual([]);
   });
 
   // Wide bounds, to catch pounds or inches entered as kilograms or centimetres.

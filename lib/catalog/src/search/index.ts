@@ -66,15 +66,17 @@ export function createSearch({ breeds, breedText, matchBreed }: Catalogue) {
     if (!reading) return [];
 
     const found = new Set(find(reading, species));
-    const first = new Set(namedInFull(reading.words));
-    if (words.some(namesMix) && [...found].some((article) => article.species === 'dog')) {
-      found.add(mixedBreed);
-      first.add(mixedBreed);
-    }
-    const byName = new Set(textIndex()(reading, language));
-    const group = (article: Article) => (first.has(article) ? 0 : byName.has(article) ? 1 : 2);
     const matches = listed.filter((article) => found.has(article));
-    return [0, 1, 2].flatMap((rank) => matches.filter((article) => group(article) === rank));
+    const byName = new Set(textIndex()(reading, language));
+    const mixedDog = words.some(namesMix) && matches.some((match) => match.species === 'dog');
+    return [
+      ...new Set([
+        ...(mixedDog ? [mixedBreed] : []),
+        ...namedInFull(reading.words).filter((breed) => found.has(breed)),
+        ...matches.filter((article) => byName.has(article)),
+        ...matches,
+      ]),
+    ];
   }
 
   /**
