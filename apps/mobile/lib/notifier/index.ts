@@ -8,7 +8,7 @@ import type { Notifier } from './types';
 const CHANNEL_ID = 'reminders';
 
 // Importing it in Expo Go warns about push, which the app never uses.
-LogBox.ignoreLogs([/^`?expo-notifications.* Expo Go/]);
+LogBox.ignoreLogs([/expo-notifications.* Expo Go/]);
 
 // Without a handler, a reminder that falls due while the app is open shows nothing.
 Notifications.setNotificationHandler({

@@ -22,10 +22,13 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
   }
   return { __esModule: true, default: Modal };
 });
-// jest-expo has no stand-in for the native classes that expo-media-library extends on import.
-jest.mock('../../node_modules/expo-media-library/src/ExpoMediaLibraryNext', () => ({
-  Asset: Object.assign(jest.fn(), { create: jest.fn() }),
-  Album: jest.fn(),
-  Query: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-}));
+// As in Android's Expo Go, only the older of the media library's two native modules is there.
+jest.mock('../../node_modules/expo-media-library/src/ExpoMediaLibraryNext', () => {
+  throw new Error("Cannot find native module 'ExpoMediaLibraryNext'");
+});
+jest.mock(
+  '../../node_modules/expo-media-library/src/ExpoMediaLibrary',
+  () => require('../doubles/mediaLibrary').mediaLibrary,
+);
+// Expo's entry file sets this on a phone.
+globalThis.location = new URL('http://localhost:8081');
