@@ -1,5 +1,7 @@
 /** @jest-environment node */
 import { execFileSync, spawnSync } from 'node:child_process';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import spanish from '@/locales/es/native.json';
@@ -62,6 +64,24 @@ describe('the native projects that Expo would generate', () => {
     expect(ios.entitlements).toEqual({});
     expect(ios.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
   });
+});
+
+test('iOS keeps the photos out of iCloud before the app starts', () => {
+  // Introspection skips source files, so this generates the project, in a copy of the app.
+  const copy = mkdtempSync(join(tmpdir(), 'prebuild-'));
+  try {
+    for (const name of ['app.json', 'package.json']) cpSync(join(cwd, name), join(copy, name));
+    for (const name of ['assets', 'locales', 'node_modules', 'plugins'])
+      symlinkSync(join(cwd, name), join(copy, name), 'junction');
+    const args = [require.resolve('expo/bin/cli'), 'prebuild', '--platform', 'ios', '--no-install'];
+    execFileSync(process.execPath, args, { cwd: copy, env, stdio: 'pipe' });
+
+    expect(readFileSync(join(copy, 'ios/Petbreed/AppDelegate.swift'), 'utf8')).toMatch(
+      /didFinishLaunching.*documentsDirectory.*isExcludedFromBackup = true.*startReactNative/s,
+    );
+  } finally {
+    rmSync(copy, { recursive: true });
+  }
 });
 
 test.each([
