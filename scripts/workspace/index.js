@@ -12,7 +12,6 @@ for (const setting of ['MODEL_DIR', 'PHOTOS_DIR', 'FORMATS_DIR']) {
   if (folder) process.env[setting] = resolve(callerDir, folder);
 }
 process.env.EXPO_NO_TELEMETRY = '1';
-process.env.EXPO_OFFLINE ||= '1';
 
 try {
   const command = commands[name];

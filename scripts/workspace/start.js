@@ -2,6 +2,7 @@ import { fork, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { join } from 'node:path';
+import { expoNeedsNetwork } from './expo-account.js';
 import { binOf, rootDir } from './processes.js';
 
 /** @typedef {import('node:child_process').ChildProcess} ChildProcess */
@@ -38,6 +39,7 @@ export async function startAppAndServer(serverEntry, expoArgs) {
   const LOG_LEVEL = process.env.LOG_LEVEL || 'warn';
   // Each core's worker holds a copy of the model, and one person sends one photo at a time.
   const CORES = process.env.CORES || '2';
+  const EXPO_OFFLINE = process.env.EXPO_OFFLINE || (expoNeedsNetwork(expoArgs) ? '0' : '1');
   await checkPortIsFree(HOST, Number(PORT));
 
   /** @type {ChildProcess[]} */
@@ -71,7 +73,7 @@ export async function startAppAndServer(serverEntry, expoArgs) {
     console.log(`The recognition server is ready on port ${port}. Ctrl-C stops it and the app.\n`);
     const expo = spawn(process.execPath, [binOf('expo', 'apps/mobile'), 'start', ...expoArgs], {
       cwd: join(rootDir, 'apps', 'mobile'),
-      env: { ...process.env, EXPO_PUBLIC_SERVER_PORT: port },
+      env: { ...process.env, EXPO_OFFLINE, EXPO_PUBLIC_SERVER_PORT: port },
       // Expo draws its QR code and reads keys only on the terminal itself.
       stdio: 'inherit',
     });
