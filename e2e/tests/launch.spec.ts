@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { expectAccessible } from '../support/access';
 import { button, openApp } from '../support/app';
+import { SMALL_PHONE } from '../support/settings';
 
 test('acceptance check 1: the notice card leads to an empty Today, and shows once', async ({
   page,
@@ -23,6 +24,22 @@ test('acceptance check 1: the notice card leads to an empty Today, and shows onc
   await page.reload();
   await expect(button(page, 'Add your first pet')).toBeVisible();
 });
+
+for (const [language, reference, local, gotIt] of [
+  ['en', 'For reference only', 'Your data stays on this device', 'Got it'],
+  ['es', 'Solo orientativo', 'Tus datos se quedan en este dispositivo', 'Entendido'],
+]) {
+  test(`at 200% on a small phone, the card opens on both its points: ${language}`, async ({
+    page,
+  }) => {
+    await page.setViewportSize(SMALL_PHONE);
+    await openApp(page, '/', { settings: { language, onboarded: false }, textScale: 2 });
+    await expect(page.getByText(reference)).toBeInViewport({ ratio: 1 });
+    await expect(page.getByText(local)).toBeInViewport();
+    await button(page, gotIt).click();
+    await expect(page.getByRole('tablist')).toBeVisible();
+  });
+}
 
 test('data from a newer version is left as it is, and the app says why it stops', async ({
   page,

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { Art } from '@/components/ui/Art';
-import { Bullet } from '@/components/ui/Bullet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
 import { useRoom } from '@/hooks/layout/useRoom';
 import { themedStyles } from '@/hooks/layout/useTheme';
@@ -14,28 +13,21 @@ import { showSaveFailure } from '@/lib/toast';
 import { updateSettings } from '@/store/settings';
 
 const POINTS = [
-  { id: 'local', icon: 'phone-portrait-outline' },
   { id: 'reference', icon: 'medkit-outline' },
+  { id: 'local', icon: 'phone-portrait-outline' },
 ] as const;
 
-/** The first-launch card. */
+/** The first-launch card. Its button scrolls with it, so that neither point can be skipped unseen. */
 export function Welcome() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
-  const { short } = useRoom();
+  const { short, largeText } = useRoom();
   const accept = () => updateSettings({ onboarded: true }).catch(showSaveFailure);
 
   return (
-    <Screen
-      footer={
-        <View style={[styles.footer, { marginBottom: bottom }]}>
-          <Button label={t('launch.gotIt')} onPress={accept} />
-        </View>
-      }
-    >
+    <Screen>
       <View style={styles.brand}>
-        <Art name="pair" size={short ? 64 : 140} />
+        {!largeText && <Art name="pair" size={short ? 64 : 140} />}
         <AppText role="heading" variant="wordmark" color="accent">
           {t('common.appName')}
         </AppText>
@@ -47,12 +39,16 @@ export function Welcome() {
       </View>
       <Card>
         {POINTS.map(({ id, icon }) => (
-          <Bullet key={id} icon={icon}>
-            <AppText variant="row">{t(`launch.${id}.title`)}</AppText>
-            <AppText color="quiet">{t(`launch.${id}.message`)}</AppText>
-          </Bullet>
+          <View key={id} style={styles.point}>
+            {!largeText && <Icon name={icon} />}
+            <View style={styles.texts}>
+              <AppText variant="row">{t(`launch.${id}.title`)}</AppText>
+              <AppText color="quiet">{t(`launch.${id}.message`)}</AppText>
+            </View>
+          </View>
         ))}
       </Card>
+      <Button label={t('launch.gotIt')} onPress={accept} />
     </Screen>
   );
 }
@@ -63,7 +59,9 @@ const useStyles = themedStyles(({ space }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
-    padding: space.lg,
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
   },
-  footer: { padding: space.lg, paddingTop: space.sm },
+  point: { flexDirection: 'row', gap: space.md },
+  texts: { flex: 1 },
 }));
