@@ -26,16 +26,21 @@ export function VetSignsCard({ urgency, species }: { urgency: Urgency; species?:
           {t(`vet.${urgency}`)}
         </AppText>
       </View>
-      <View style={styles.signs}>
-        {vetSigns(urgency, species).map(({ id, only }) => (
-          <Bullet key={id} color={color}>
-            <AppText>
-              {t(`vet.signs.${id}`)}
-              {only && !species && <AppText color="quiet"> {t(`vet.only.${only}`)}</AppText>}
-            </AppText>
-          </Bullet>
-        ))}
-      </View>
+      {vetSigns(urgency, species).map(({ group, signs }) => (
+        <View key={group} style={styles.group}>
+          <AppText role="heading" aria-level={3} variant="row">
+            {t(`vet.groups.${group}`)}
+          </AppText>
+          {signs.map(({ id, only }) => (
+            <Bullet key={id} color={color}>
+              <AppText>
+                {t(`vet.signs.${id}`)}
+                {only && !species && <AppText color="quiet"> {t(`vet.only.${only}`)}</AppText>}
+              </AppText>
+            </Bullet>
+          ))}
+        </View>
+      ))}
     </Card>
   );
 }
@@ -51,5 +56,5 @@ const useStyles = themedStyles(({ colors, space }) => ({
   now: { backgroundColor: colors.dangerWash },
   today: { backgroundColor: colors.accentWash },
   title: { flex: 1 },
-  signs: { gap: space.md, padding: space.lg },
+  group: { gap: space.sm, padding: space.lg, borderTopWidth: 1, borderColor: colors.hairline },
 }));

@@ -1,42 +1,37 @@
 import type { Species } from '@petbreed/catalog';
 
-/** Each id has its wording in the `vet` texts. `only` marks a sign of one species. */
+/** By urgency, then heading. Each key and id has its wording in the `vet` texts. */
 const SIGNS = {
-  now: [
-    { id: 'breathing' },
-    { id: 'openMouth', only: 'cat' },
-    { id: 'gums' },
-    { id: 'collapse' },
-    { id: 'seizure' },
-    { id: 'bleeding' },
-    { id: 'noUrine' },
-    { id: 'bloat', only: 'dog' },
-    { id: 'poison' },
-    { id: 'lilies', only: 'cat' },
-    { id: 'overheating' },
-    { id: 'accident' },
-    { id: 'pain' },
-    { id: 'repeatedVomiting' },
-    { id: 'notFeeding' },
-  ],
-  today: [
-    { id: 'thirst' },
-    { id: 'offFood', only: 'cat' },
-    { id: 'lastingVomiting' },
-    { id: 'limp' },
-    { id: 'soreEye' },
-  ],
+  now: {
+    breathing: ['breathing', 'openMouth', 'gums', 'swollenFace'],
+    collapse: ['collapse', 'seizure', 'overheating'],
+    swallowed: ['medicine', 'poison', 'object', 'lilies', 'fleaProduct'],
+    injury: ['bleeding', 'accident', 'wound', 'eye', 'pain'],
+    belly: ['noUrine', 'bloat', 'repeatedVomiting', 'notFeeding', 'labour'],
+  },
+  today: {
+    behaviour: ['listless', 'offFood', 'thirst'],
+    body: ['lastingVomiting', 'limp', 'soreEye', 'discharge'],
+  },
 } as const;
 
 export type Urgency = keyof typeof SIGNS;
+type Groups = (typeof SIGNS)['now'] & (typeof SIGNS)['today'];
+type SignId = Groups[keyof Groups][number];
 
-interface VetSign {
-  id: (typeof SIGNS)[Urgency][number]['id'];
-  only?: Species;
-}
+const ONLY: Partial<Record<SignId, 'cat'>> = {
+  openMouth: 'cat',
+  lilies: 'cat',
+  fleaProduct: 'cat',
+};
 
-/** With no species given, the signs of both. */
-export function vetSigns(urgency: Urgency, species?: Species): VetSign[] {
-  const signs: readonly VetSign[] = SIGNS[urgency];
-  return signs.filter(({ only }) => !only || !species || only === species);
+/** With no species given, the signs of both. `only` marks a sign of one species. */
+export function vetSigns(urgency: Urgency, species?: Species) {
+  const groups = Object.entries(SIGNS[urgency]) as [keyof Groups, readonly SignId[]][];
+  return groups.map(([group, ids]) => ({
+    group,
+    signs: ids
+      .map((id) => ({ id, only: ONLY[id] }))
+      .filter(({ only }) => !only || !species || only === species),
+  }));
 }
