@@ -12,7 +12,7 @@ export function createBreedIndex(list: readonly Breed[], spanish: Record<string,
   const byId = new Map(breeds.map((breed) => [breed.id, breed]));
 
   const breedText = (article: Article, language: string) =>
-    languageOf(language) === 'es' ? (spanish[article.id] ?? article) : article;
+    languageOf(language) === 'es' ? spanish[article.id]! : article;
 
   const byName = lazy(() => {
     const index = { cat: new Map<string, Breed>(), dog: new Map<string, Breed>() };

@@ -2,10 +2,9 @@ import cats from '../data/breeds/cats.json' with { type: 'json' };
 import dogsAToC from '../data/breeds/dogs-a-c.json' with { type: 'json' };
 import dogsDToM from '../data/breeds/dogs-d-m.json' with { type: 'json' };
 import dogsNToZ from '../data/breeds/dogs-n-z.json' with { type: 'json' };
-import mixedTexts from '../data/mixed-breed.json' with { type: 'json' };
 import { createBreedIndex } from './breed-index';
-import { mixedBreed } from './mixed-breed';
 import type { Breed } from './schema';
+import { spanish } from './spanish';
 
 export * from './look';
 export { mixedBreed } from './mixed-breed';
@@ -15,7 +14,6 @@ export { dogSizeClass } from './size';
 
 // The tests hold the data to its schema, so the app does not parse it at each launch.
 const bundled = [...dogsAToC, ...dogsDToM, ...dogsNToZ, ...cats] as Breed[];
-const spanish = { [mixedBreed.id]: mixedTexts.es };
 
 export const {
   breeds,

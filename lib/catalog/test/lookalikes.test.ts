@@ -32,3 +32,9 @@ test.each(['en', 'es'])('the passages in %s add up to the text', (language) => {
     expect(texts.join('')).toBe(breedText(article, language).traits);
   }
 });
+
+test('the Spanish links to the same breeds as the English', () => {
+  const targets = (breed, language) => [...new Set(linked(breed, language))].sort().join();
+  const different = breeds.filter((breed) => targets(breed, 'es') !== targets(breed, 'en'));
+  expect(different.map(({ id }) => id)).toEqual([]);
+});

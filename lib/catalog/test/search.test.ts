@@ -56,6 +56,7 @@ describe('what comes first', () => {
     ['moggy', 'Domestic Shorthair'],
     ['black cat', 'Bombay'],
     ['gato sin pelo', 'Sphynx'],
+    ['perro de aguas', 'Spanish Water Dog'],
     ...['mutt', 'mongrel', 'mix', 'mestizo', 'Mixed/Unknown'].map((word) => [word, 'Mixed Breed']),
   ])('"%s" finds the %s', (query, name) => {
     expect(found(query)[0]).toBe(name);
@@ -79,8 +80,24 @@ describe('the whole list', () => {
     ['lab mix', ['Mixed Breed', 'Labrador Retriever', 'Labradoodle']],
     ['black cat', ['Bombay', 'Domestic Longhair', 'Domestic Shorthair']],
     ['daschund', ['Dachshund']],
+    ['gato egipcio', ['Sphynx', 'Egyptian Mau']],
   ])('for "%s" is %j', (query, names) => {
     expect(found(query)).toEqual(names);
+  });
+
+  test('puts matches by the name shown before the others', () => {
+    expect(found('galgo', 'dog', 'es').slice(0, 5)).toEqual([
+      'Galgo Español',
+      'Afghan Hound',
+      'Greyhound',
+      'Italian Greyhound',
+      'Borzoi',
+    ]);
+    expect(found('greyhound', 'dog', 'en').slice(0, 3)).toEqual([
+      'Greyhound',
+      'Italian Greyhound',
+      "Cirneco dell'Etna",
+    ]);
   });
 
   test.each(['cat', 'cats', 'kitten', 'gatos'])('for "%s" is the cats', (query) => {
