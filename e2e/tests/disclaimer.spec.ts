@@ -17,7 +17,7 @@ const WORDS = {
     history: 'History',
   },
   es: {
-    line: /orientativo.*raza ni salud.*herido, ve al veterinario/,
+    line: /orientativo.*raza ni salud.*herido, acude al veterinario/,
     choose: 'Elegir foto',
     back: 'Atrás',
     history: 'Historial',

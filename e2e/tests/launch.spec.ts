@@ -45,7 +45,7 @@ test('data from a newer version is left as it is, and the app says why it stops'
   page,
 }) => {
   await openApp(page);
-  const newer = JSON.stringify({ format: 2, records: [] });
+  const newer = JSON.stringify({ format: 99, records: [] });
   await page.evaluate((value) => localStorage.setItem('petbreed/pets/00000', value), newer);
   await page.reload();
   await expect(page.getByText('Update the app to open your data')).toBeVisible();

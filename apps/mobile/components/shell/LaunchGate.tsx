@@ -45,7 +45,9 @@ export function LaunchGate({ children }: { children: ReactNode }) {
         art="cat"
         title={t(`launch.${status}.title`)}
         message={t(`launch.${status}.message`)}
-        action={status === 'failed' ? { label: t('common.retry'), onPress: loadStore } : undefined}
+        action={
+          status === 'newerFormat' ? undefined : { label: t('common.retry'), onPress: loadStore }
+        }
       />
     </Screen>
   );
