@@ -2,7 +2,7 @@ import type { Page, Route } from '@playwright/test';
 
 import { SERVER_URL } from './settings';
 
-const reply = (species: string, scores: Record<string, number> = {}) => ({
+export const reply = (species: string, scores: Record<string, number> = {}) => ({
   species,
   candidates: Object.entries(scores).map(([name, confidence]) => ({ name, confidence })),
 });
@@ -16,6 +16,8 @@ export const REPLIES = {
     'Staffordshire Bull Terrier': 0.27,
     Boxer: 0.12,
   }),
+  mix: reply('dog', { 'Mixed Breed': 0.84, 'Labrador Retriever': 0.31, 'Border Collie': 0.14 }),
+  houseCat: reply('cat', { 'Domestic Shorthair': 0.96 }),
   noBreed: reply('dog', { Beagle: 0.09 }),
   noArticle: reply('dog', { 'Alpine Dachsbracke': 0.83, Dachshund: 0.1 }),
   none: reply('none'),

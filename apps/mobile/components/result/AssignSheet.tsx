@@ -1,4 +1,4 @@
-import type { Breed, Species } from '@petbreed/catalog';
+import type { Species } from '@petbreed/catalog';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,59 +10,63 @@ import { FactRow } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { useCareText } from '@/hooks/care/useCareText';
 import type { useSheet } from '@/hooks/layout/useSheet';
-import type { Pet } from '@/lib/storedFormat';
+import { suggestedBreedId, verdictOf } from '@/lib/rules/verdict';
+import type { Identification, Pet } from '@/lib/storedFormat';
 import { showToast } from '@/lib/toast';
 import { assignToPet } from '@/store/identifications';
 
-import { AssignChoices } from './AssignChoices';
+import { BreedChoices, PetChoices } from './AssignChoices';
 
 interface AssignSheetProps {
   sheet: ReturnType<typeof useSheet<void>>;
-  identificationId: string;
+  record: Identification;
   species: Species;
-  /** Best first. */
-  breeds: Breed[];
+  /** Those of this species. */
   pets: Pet[];
   onCreatePet: () => void;
 }
 
+interface Progress {
+  breedId?: string | null;
+  petId?: string;
+  /** The pet as it was before the change, so that its old breed stays put while the sheet closes. */
+  confirming?: Pet;
+  failed?: boolean;
+}
+
 /** Choose, then confirm. Both steps share one sheet, because iOS cannot chain two. */
-export function AssignSheet(props: AssignSheetProps) {
-  const { sheet, identificationId, species, breeds, pets, onCreatePet } = props;
+export function AssignSheet({ sheet, record, species, pets, onCreatePet }: AssignSheetProps) {
   const { t } = useTranslation();
   const petText = useCareText();
-  const [chosenBreed, setBreed] = useState<Breed>();
-  const [chosenPet, setPet] = useState<Pet>();
-  // The pet as it was before the change, so that its old breed stays put while the sheet closes.
-  const [confirming, setConfirming] = useState<Pet>();
-  const [failed, setFailed] = useState(false);
-  const breed = chosenBreed ?? breeds[0];
-  const pet = chosenPet ?? (pets.length === 1 ? pets[0] : undefined);
-  if (!breed) return null;
+  const [progress, setProgress] = useState<Progress>({});
+  const update = (change: Progress) => setProgress((before) => ({ ...before, ...change }));
 
-  const confirm = ({ id, name }: Pet) =>
-    assignToPet({ identificationId, petId: id, breedId: breed.id }).then(
-      () => sheet.close(() => showToast(t('result.assign.done', { pet: name, breed: breed.name }))),
-      () => setFailed(true),
+  const { breedId = suggestedBreedId(verdictOf(record)), confirming, failed } = progress;
+  const petId = progress.petId ?? record.petId;
+  const pet = pets.length === 1 ? pets[0] : pets.find(({ id }) => id === petId);
+  const newBreed = (of: Pet) => petText.breed({ ...of, breedId });
+
+  function assign(to: Pet) {
+    const outcome = to.breedId === breedId ? 'result.assign.same' : 'result.assign.done';
+    const message = t(outcome, { pet: to.name, breed: newBreed(to) });
+    assignToPet({ identificationId: record.id, petId: to.id, breedId }).then(
+      () => sheet.close(() => showToast(message)),
+      () => update({ failed: true }),
     );
+  }
 
-  const finish = () => {
-    setBreed(undefined);
-    setPet(undefined);
-    setConfirming(undefined);
-    setFailed(false);
-    sheet.props.onClosed();
-  };
+  // A pet that already has this breed leaves nothing to confirm.
+  const proceed = (to: Pet) => (to.breedId === breedId ? assign(to) : update({ confirming: to }));
+  const failure = failed && <Notice tone="danger" message={t('common.saveFailed')} />;
 
   return (
     <Sheet
       {...sheet.props}
-      title={
-        confirming
-          ? t('result.assign.question', { pet: confirming.name })
-          : t('result.assign.action')
-      }
-      onClosed={finish}
+      title={t(confirming ? 'result.assign.question' : 'result.assign.action')}
+      onClosed={() => {
+        setProgress({});
+        sheet.props.onClosed();
+      }}
     >
       {pets.length === 0 && (
         <>
@@ -72,30 +76,30 @@ export function AssignSheet(props: AssignSheetProps) {
       )}
       {pets.length > 0 && !confirming && (
         <>
-          <AssignChoices
-            breeds={breeds}
-            breed={breed}
-            pets={pets}
-            pet={pet}
-            onBreed={setBreed}
-            onPet={setPet}
+          <BreedChoices
+            species={species}
+            candidates={record.candidates}
+            chosenId={breedId}
+            onChoose={(id) => update({ breedId: id })}
           />
+          <PetChoices pets={pets} chosenId={pet?.id} onChoose={(id) => update({ petId: id })} />
+          {failure}
           <Button
             label={t('result.assign.next')}
             disabled={!pet}
-            onPress={() => setConfirming(pet)}
+            onPress={() => pet && proceed(pet)}
           />
         </>
       )}
       {confirming && (
         <>
-          <Card>
+          <Card title={confirming.name}>
             <FactRow label={t('result.assign.oldBreed')} value={petText.breed(confirming)} />
-            <FactRow label={t('result.assign.newBreed')} value={breed.name} />
+            <FactRow label={t('result.assign.newBreed')} value={newBreed(confirming)} />
           </Card>
           <AppText color="quiet">{t('result.assign.effect')}</AppText>
-          {failed && <Notice tone="danger" message={t('common.saveFailed')} />}
-          <Button label={t('result.assign.confirm')} onPress={() => confirm(confirming)} />
+          {failure}
+          <Button label={t('result.assign.confirm')} onPress={() => assign(confirming)} />
           <Button label={t('common.cancel')} variant="plain" onPress={sheet.props.onClose} />
         </>
       )}

@@ -1,85 +1,127 @@
+import type { Species } from '@petbreed/catalog';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { openBreed } from '@/lib/navigation';
+import { BreedPortrait } from '@/components/portrait/BreedPortrait';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { Icon, IconTile } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { useResultText } from '@/hooks/identify/useResultText';
 import { useRoom } from '@/hooks/layout/useRoom';
 import { themedStyles } from '@/hooks/layout/useTheme';
-import { breedOf } from '@/lib/rules/candidates';
+import { openBreed } from '@/lib/navigation';
+import { articleOf, isHouseCat } from '@/lib/rules/candidates';
+import { percentOf, type NamedVerdict } from '@/lib/rules/verdict';
 import type { Candidate } from '@/lib/storedFormat';
 
 import { ResemblanceBar } from './ResemblanceBar';
-import { percentText, resemblanceText, spokenCandidate } from './verdictText';
+
+const PORTRAIT_SIZE = 52;
 
 interface CandidateListProps {
-  title: string;
-  candidates: Candidate[];
-  /** The list starts with the best match. */
-  leading?: boolean;
+  verdict: NamedVerdict;
+  /** Closes the card. */
+  children: ReactNode;
 }
 
-export function CandidateList({ title, candidates, leading }: CandidateListProps) {
-  if (candidates.length === 0) return null;
+/** The candidates that the hero does not show. */
+export function CandidateList({ verdict, children }: CandidateListProps) {
+  const styles = useStyles();
+  const text = useResultText();
+  const { largeText } = useRoom();
+  if (verdict.listed.length === 0) return null;
   return (
-    <Card title={title}>
-      {candidates.map((candidate, index) => (
-        <CandidateRow key={candidate.name} candidate={candidate} lead={leading && index === 0} />
-      ))}
+    <Card flush testID="candidates">
+      <View style={styles.list}>
+        {!(largeText && verdict.kind === 'unsure') && (
+          <AppText role="heading" aria-level={2} variant="label" color="quiet" style={styles.title}>
+            {text.listTitle(verdict)}
+          </AppText>
+        )}
+        {verdict.listed.map((candidate) => (
+          <CandidateRow key={candidate.name} candidate={candidate} species={verdict.species} />
+        ))}
+      </View>
+      {children}
     </Card>
   );
 }
 
-function CandidateRow({ candidate, lead }: { candidate: Candidate; lead?: boolean }) {
+function CandidateRow({ candidate, species }: { candidate: Candidate; species: Species }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const text = useResultText();
   const { largeText } = useRoom();
-  const breed = breedOf(candidate);
-  const details = (
+  const article = articleOf(candidate);
+  const percent = percentOf(candidate);
+  const note = [
+    text.resemblance(percent),
+    isHouseCat(candidate) && t('result.houseCat.note'),
+    !article && t('result.noArticle.short'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+  const picture = article ? (
+    <BreedPortrait breedId={candidate.breedId} species={species} size={PORTRAIT_SIZE} />
+  ) : (
+    <View style={styles.blank}>
+      <IconTile name="paw" color="quiet" />
+    </View>
+  );
+  const content = (
     <>
+      {!largeText && picture}
       <View style={styles.details}>
-        <View style={!largeText && styles.line}>
+        <View style={largeText ? styles.stacked : styles.line}>
           <AppText variant="row" style={styles.name}>
-            {candidate.name}
+            {text.name(candidate)}
           </AppText>
-          <AppText variant="row" color={lead ? 'accent' : 'text'}>
-            {percentText(t, candidate)}
-          </AppText>
+          <AppText variant="row">{text.percent(percent)}</AppText>
         </View>
-        <ResemblanceBar confidence={candidate.confidence} lead={lead} />
+        <ResemblanceBar percent={percent} />
         <AppText variant="caption" color="quiet">
-          {resemblanceText(t, candidate)}
-          {!breed && ` · ${t('result.noArticle.short')}`}
+          {note}
         </AppText>
       </View>
-      <View style={styles.chevron}>{breed && <Icon name="chevron-forward" size={18} />}</View>
+      <View style={styles.chevron}>{article && <Icon name="chevron-forward" size={18} />}</View>
     </>
   );
 
-  if (!breed)
+  if (!article)
     return (
       <View accessible style={styles.row}>
-        {details}
+        {content}
       </View>
     );
   return (
     <Touchable
       role="link"
-      aria-label={spokenCandidate(t, candidate)}
-      onPress={() => openBreed(breed)}
+      aria-label={`${text.scored(candidate)}, ${note}`}
+      onPress={() => openBreed(article)}
       style={styles.row}
     >
-      {details}
+      {content}
     </Touchable>
   );
 }
 
 const useStyles = themedStyles(({ space }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  details: { flex: 1, gap: 6 },
-  line: { flexDirection: 'row', justifyContent: 'space-between', gap: space.md },
+  list: { paddingVertical: 6 },
+  title: { paddingHorizontal: space.lg, paddingTop: 6, paddingBottom: 2 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: 6,
+  },
+  blank: { width: PORTRAIT_SIZE, alignItems: 'center' },
+  details: { flex: 1, gap: space.xs },
+  line: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
+  stacked: { flexDirection: 'column-reverse' },
   name: { flexShrink: 1 },
   chevron: { width: 18 },
 }));

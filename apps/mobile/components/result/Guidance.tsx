@@ -1,9 +1,15 @@
 import type { Species } from '@petbreed/catalog';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Bullet } from '@/components/ui/Bullet';
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { themedStyles } from '@/hooks/layout/useTheme';
+
+import { ActionRow } from './ActionRow';
 
 const PHOTO_TIPS = [
   { id: 'alone', icon: 'scan-outline' },
@@ -14,9 +20,9 @@ const PHOTO_TIPS = [
 export function PhotoTips() {
   const { t } = useTranslation();
   return (
-    <Card title={t('result.photoTips.title')}>
+    <Card title={t('result.photoTips.title')} style={useStyles().tips}>
       {PHOTO_TIPS.map(({ id, icon }) => (
-        <Bullet key={id} icon={icon}>
+        <Bullet key={id} icon={icon} color="quiet">
           <AppText>{t(`result.photoTips.${id}`)}</AppText>
         </Bullet>
       ))}
@@ -26,19 +32,32 @@ export function PhotoTips() {
 
 export function HowToRead({ species }: { species: Species }) {
   const { t } = useTranslation();
-  const points = [
-    { id: 'ancestry', icon: 'git-network-outline' },
-    { id: species, icon: 'paw-outline' },
-    { id: 'photo', icon: 'camera-outline' },
-  ] as const;
+  const styles = useStyles();
+  const [open, setOpen] = useState(false);
   return (
-    <Card title={t('result.howToRead.title')}>
-      {points.map(({ id, icon }) => (
-        <Bullet key={id} icon={icon}>
-          <AppText variant="row">{t(`result.howToRead.${id}.title`)}</AppText>
-          <AppText color="quiet">{t(`result.howToRead.${id}.message`)}</AppText>
-        </Bullet>
-      ))}
+    <Card flush>
+      <ActionRow
+        icon="help-circle-outline"
+        title={t('result.howToRead.title')}
+        aria-expanded={open}
+        trailing={<Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} />}
+        onPress={() => setOpen(!open)}
+      />
+      {open && (
+        <View style={styles.points}>
+          {(['ancestry', species, 'young'] as const).map((point) => (
+            <View key={point} accessible>
+              <AppText variant="row">{t(`result.howToRead.${point}.title`)}</AppText>
+              <AppText color="quiet">{t(`result.howToRead.${point}.message`)}</AppText>
+            </View>
+          ))}
+        </View>
+      )}
     </Card>
   );
 }
+
+const useStyles = themedStyles(({ space }) => ({
+  tips: { gap: space.sm },
+  points: { gap: space.md, padding: space.lg, paddingTop: 0 },
+}));

@@ -1,16 +1,15 @@
 import { View } from 'react-native';
 
 import { themedStyles } from '@/hooks/layout/useTheme';
-import { percentOf } from '@/lib/rules/verdict';
 
 /** Each bar is drawn out of 100 on its own, because the scores are not shares of a whole. */
-export function ResemblanceBar({ confidence, lead }: { confidence: number; lead?: boolean }) {
+export function ResemblanceBar({ percent, lead }: { percent: number; lead?: boolean }) {
   const styles = useStyles();
   return (
     <View style={styles.track}>
       <View
         testID="resemblance-bar"
-        style={[styles.fill, lead && styles.lead, { width: `${percentOf({ confidence })}%` }]}
+        style={[styles.fill, lead && styles.lead, { width: `${percent}%` }]}
       />
     </View>
   );
@@ -18,6 +17,6 @@ export function ResemblanceBar({ confidence, lead }: { confidence: number; lead?
 
 const useStyles = themedStyles(({ colors, radius }) => ({
   track: { borderRadius: radius.pill, backgroundColor: colors.track },
-  fill: { height: 6, borderRadius: radius.pill, backgroundColor: colors.quiet },
-  lead: { backgroundColor: colors.accent },
+  fill: { height: 4, borderRadius: radius.pill, backgroundColor: colors.quiet },
+  lead: { height: 6, backgroundColor: colors.accent },
 }));

@@ -1,15 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { BreedPortrait } from '@/components/portrait/BreedPortrait';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
 import { PhotoBackdrop, WholePhoto } from '@/components/ui/WholePhoto';
-import type { PhotoFrame } from '@/hooks/photo/usePhotoFrame';
+import { useResultText } from '@/hooks/identify/useResultText';
+import { useRoom } from '@/hooks/layout/useRoom';
 import { themedStyles } from '@/hooks/layout/useTheme';
-import { isSure, type Verdict } from '@/lib/rules/verdict';
+import type { PhotoFrame } from '@/hooks/photo/usePhotoFrame';
+import { openBreed } from '@/lib/navigation';
+import { articleOf } from '@/lib/rules/candidates';
+import { isSure, type SureVerdict, type Verdict } from '@/lib/rules/verdict';
 
-import { BestMatch } from './BestMatch';
-import { headline } from './verdictText';
+import { ResemblanceBar } from './ResemblanceBar';
+
+const PORTRAIT_SIZE = 76;
 
 interface ResultHeroProps {
   verdict: Verdict;
@@ -31,40 +38,121 @@ export function ResultHero({ verdict, photoUri, frame }: ResultHeroProps) {
         style={{ height: frame.height }}
       />
       <View role="status" testID="verdict" style={styles.verdict}>
-        {verdict.kind !== 'none' && (
-          <View style={styles.overline}>
-            <View style={styles.species}>
-              <Icon name="paw" size={14} color="text" />
-              <AppText variant="label">{t(`common.species.${verdict.species}`)}</AppText>
-            </View>
-            {verdict.kind === 'match' && (
-              <AppText variant="label" color="accent">
-                {t('result.looksMostLike')}
-              </AppText>
-            )}
-          </View>
-        )}
-        {isSure(verdict) ? (
-          <BestMatch candidate={verdict.best} species={verdict.species} />
-        ) : (
-          <>
-            <AppText role="heading" variant="hero">
-              {headline(t, verdict)}
-            </AppText>
-            <AppText>
-              {verdict.kind === 'none'
-                ? t('result.none.message')
-                : t(`result.${verdict.kind}.message.${verdict.species}`)}
-            </AppText>
-          </>
+        {isSure(verdict) ? <Answer verdict={verdict} /> : <Doubt verdict={verdict} />}
+      </View>
+    </View>
+  );
+}
+
+/** The percentage never stands without its meaning, so a screenshot cannot pass for a DNA test. */
+function Answer({ verdict }: { verdict: SureVerdict }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const text = useResultText();
+  const { largeText } = useRoom();
+  const { kind, species, best, percent } = verdict;
+  const article = articleOf(best);
+  const figure = (
+    <AppText variant="hero" color="accent">
+      {text.percent(percent)}
+    </AppText>
+  );
+
+  return (
+    <>
+      {article && !largeText && (
+        <BreedPortrait
+          breedId={best.breedId}
+          species={species}
+          size={PORTRAIT_SIZE}
+          style={styles.portrait}
+        />
+      )}
+      <View style={styles.overline}>
+        {/* Large text pushes all that follows a long name out of view. */}
+        {largeText && figure}
+        <SpeciesLabel species={species} />
+        {kind !== 'mix' && !largeText && (
+          <AppText variant="label" color="accent">
+            {t('result.looksMostLike')}
+          </AppText>
         )}
       </View>
+      {article ? (
+        <Touchable role="link" onPress={() => openBreed(article)} style={styles.link}>
+          <Headline verdict={verdict} />
+          <Icon name="chevron-forward" size={22} />
+        </Touchable>
+      ) : (
+        <Headline verdict={verdict} />
+      )}
+      <View style={styles.bar}>
+        <ResemblanceBar percent={percent} lead />
+      </View>
+      <View accessible style={styles.score}>
+        {!largeText && figure}
+        <View style={styles.shrink}>
+          <AppText variant="label">{text.resemblance(percent)}</AppText>
+          <AppText variant="caption">{text.caveat(verdict)}</AppText>
+        </View>
+      </View>
+    </>
+  );
+}
+
+function Doubt({ verdict }: { verdict: Exclude<Verdict, SureVerdict> }) {
+  const text = useResultText();
+  const { largeText } = useRoom();
+  // At large text the explanation would push an unsure result's breeds out of view.
+  const brief = largeText && verdict.kind === 'unsure';
+  return (
+    <>
+      {verdict.kind === 'unsure' && <SpeciesLabel species={verdict.species} />}
+      <Headline verdict={verdict} />
+      {!brief && <AppText>{text.caveat(verdict)}</AppText>}
+    </>
+  );
+}
+
+function Headline({ verdict }: { verdict: Verdict }) {
+  return (
+    <AppText role="heading" variant="hero" style={useStyles().shrink}>
+      {useResultText().headline(verdict)}
+    </AppText>
+  );
+}
+
+function SpeciesLabel({ species }: Pick<SureVerdict, 'species'>) {
+  const { t } = useTranslation();
+  return (
+    <View style={useStyles().species}>
+      <Icon name="paw" size={14} color="text" />
+      <AppText variant="label">{t(`common.species.${species}`)}</AppText>
     </View>
   );
 }
 
 const useStyles = themedStyles(({ colors, space }) => ({
   verdict: { gap: space.xs, padding: space.lg, backgroundColor: colors.scrim },
-  overline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  // It straddles the photo's edge, where the eye can go from one to the other.
+  portrait: {
+    position: 'absolute',
+    top: space.xxl - PORTRAIT_SIZE,
+    right: space.lg,
+    borderWidth: 2,
+    borderColor: colors.page,
+  },
+  overline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
   species: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    // A thumb-sized target that takes only the room of its text.
+    marginVertical: -6,
+    paddingVertical: 6,
+  },
+  bar: { marginVertical: 6 },
+  score: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  shrink: { flexShrink: 1 },
 }));

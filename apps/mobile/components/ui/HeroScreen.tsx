@@ -14,6 +14,8 @@ interface HeroScreenProps {
   hero: ReactNode;
   /** The height of the hero's picture, over which the back button floats. */
   pictureHeight: number;
+  /** A button opposite the back button. */
+  action?: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -21,7 +23,8 @@ interface HeroScreenProps {
 const BAR_HEIGHT = 60;
 
 /** A page that opens with a full-width picture. */
-export function HeroScreen({ title, hero, pictureHeight, footer, children }: HeroScreenProps) {
+export function HeroScreen(props: HeroScreenProps) {
+  const { title, hero, pictureHeight, action, footer, children } = props;
   const styles = useStyles();
   const contentStyle = useContentStyle();
   const [scrolled, setScrolled] = useState(false);
@@ -34,6 +37,7 @@ export function HeroScreen({ title, hero, pictureHeight, footer, children }: Her
             {title}
           </AppText>
         )}
+        {action}
       </View>
       <ScrollView
         tabIndex={0}
@@ -54,6 +58,9 @@ const useStyles = themedStyles(({ colors, space }) => ({
     position: 'absolute',
     top: 0,
     left: 0,
+    right: 0,
+    pointerEvents: 'box-none',
+    justifyContent: 'space-between',
     zIndex: 1,
     height: BAR_HEIGHT,
     flexDirection: 'row',
@@ -62,7 +69,7 @@ const useStyles = themedStyles(({ colors, space }) => ({
     paddingHorizontal: space.lg,
   },
   solid: {
-    right: 0,
+    pointerEvents: 'auto',
     backgroundColor: colors.page,
     borderBottomWidth: 1,
     borderColor: colors.hairline,

@@ -3,53 +3,28 @@ import { View } from 'react-native';
 import { themedStyles } from '@/hooks/layout/useTheme';
 
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
 
-interface TagProps {
-  label: string;
-  icon?: IconName;
-  tone?: 'accent' | 'text' | 'quiet' | 'danger';
-}
-
-export function Tag({ label, icon, tone = 'accent' }: TagProps) {
-  const styles = useStyles();
-  return (
-    <View style={[styles.tag, styles[tone]]}>
-      {icon && <Icon name={icon} size={14} color={tone} />}
-      <AppText variant="captionBold" color={tone} style={styles.label}>
-        {label}
-      </AppText>
-    </View>
-  );
-}
-
+/** Words to read, not to tap: so no gold and no outline, which are a button's. */
 export function PillTags({ labels }: { labels: readonly string[] }) {
   const styles = useStyles();
   return (
     <View style={styles.list}>
       {labels.map((label) => (
-        <Tag key={label} label={label} />
+        <AppText key={label} variant="caption" style={styles.tag}>
+          {label}
+        </AppText>
       ))}
     </View>
   );
 }
 
-const useStyles = themedStyles(({ colors, radius, space }) => ({
+const useStyles = themedStyles(({ colors, space }) => ({
   list: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tag: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    alignSelf: 'flex-start',
     maxWidth: '100%',
-    gap: space.xs,
-    paddingHorizontal: 10,
-    paddingVertical: 5,
-    borderRadius: radius.card,
-    borderWidth: 1,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: space.xs,
+    backgroundColor: colors.raised,
   },
-  label: { flexShrink: 1 },
-  accent: { borderColor: colors.accentEdge },
-  text: { borderColor: colors.hairline, backgroundColor: colors.card },
-  quiet: { borderColor: colors.outline },
-  danger: { borderColor: colors.dangerEdge },
 }));

@@ -1,17 +1,19 @@
-import { mixedBreed } from '@petbreed/catalog';
 import { useTranslation } from 'react-i18next';
 
 import { useBreedText } from '@/hooks/useBreedText';
-import { breedOf, isHouseCat, isMix } from '@/lib/rules/candidates';
+import { articleOf, isHouseCat, isMix } from '@/lib/rules/candidates';
 import {
   isSure,
   percentOf,
   resemblanceOf,
   verdictOf,
   type Answer,
+  type NamedVerdict,
   type Verdict,
 } from '@/lib/rules/verdict';
 import type { Candidate } from '@/lib/storedFormat';
+
+const listsBest = ({ listed, best }: NamedVerdict) => listed.includes(best);
 
 /** Puts a result into words, the same way on Result, in History and in a shared picture. */
 export function useResultText() {
@@ -22,7 +24,7 @@ export function useResultText() {
   const resemblance = (value: number) => t(`result.resemblance.${resemblanceOf(value)}`);
 
   function name(candidate: Candidate) {
-    const article = isMix(candidate) ? mixedBreed : breedOf(candidate);
+    const article = articleOf(candidate);
     return article ? textOf(article).name : candidate.name;
   }
 
@@ -45,21 +47,61 @@ export function useResultText() {
     }
   }
 
+  /** What the headline does and does not mean. */
+  function caveat(verdict: Verdict) {
+    switch (verdict.kind) {
+      case 'houseCat':
+        return listsBest(verdict)
+          ? t('result.houseCat.eitherCoat')
+          : t('result.houseCat.caveat', { breed: name(verdict.best) });
+      case 'mix':
+      case 'none':
+        return t(`result.${verdict.kind}.caveat`);
+      default:
+        return t(`result.${verdict.kind}.caveat.${verdict.species}`);
+    }
+  }
+
+  function listTitle(verdict: NamedVerdict) {
+    if (verdict.kind === 'mix') return t('result.mix.resembles');
+    if (verdict.kind === 'unsure') return t('result.looksMostLike');
+    return t(listsBest(verdict) ? 'result.houseCat.coats' : 'result.alsoLooksLike');
+  }
+
+  const figure = (value: number) => `${percent(value)} · ${resemblance(value)}`;
+
   return {
     name,
     percent,
     resemblance,
     scored,
+    figure,
     headline,
+    caveat,
+    listTitle,
     title: (answer: Answer) => headline(verdictOf(answer)),
 
     /** The line that goes under the title in a list, if there is a figure to give. */
     summary(answer: Answer) {
       const verdict = verdictOf(answer);
-      if (isSure(verdict)) return `${percent(verdict.percent)} · ${resemblance(verdict.percent)}`;
+      if (isSure(verdict)) return figure(verdict.percent);
       if (verdict.kind === 'unsure')
         return t('result.unsure.closest', { candidate: scored(verdict.best) });
       return undefined;
     },
+
+    /** What a screen reader says as Result opens. The disclaimer is part of it. */
+    spoken: (verdict: Verdict) =>
+      [
+        'best' in verdict && t(`common.species.${verdict.species}`),
+        headline(verdict),
+        isSure(verdict) && figure(verdict.percent),
+        'listed' in verdict &&
+          verdict.listed.length > 0 &&
+          `${listTitle(verdict)}: ${verdict.listed.map(scored).join('; ')}`,
+        t('disclaimer.photo'),
+      ]
+        .filter(Boolean)
+        .join('. '),
   };
 }

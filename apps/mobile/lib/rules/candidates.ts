@@ -1,4 +1,4 @@
-import { getBreed, matchBreed, nameKey, type Breed, type Species } from '@petbreed/catalog';
+import { getBreed, matchBreed, mixedBreed, nameKey, type Article, type Breed, type Species } from '@petbreed/catalog';
 import { MIXED_BREED_NAME, type IdentifyResponse } from '@petbreed/contract';
 
 import type { Candidate } from '../storedFormat';
@@ -41,3 +41,17 @@ export const breedOf = (candidate: Candidate | undefined): Breed | undefined =>
 
 export const breedsOf = (candidates: Candidate[]): Breed[] =>
   candidates.flatMap((candidate) => breedOf(candidate) ?? []);
+
+/** The encyclopedia page that a candidate leads to. */
+export const articleOf = (candidate: Candidate): Article | undefined =>
+  isMix(candidate) ? mixedBreed : breedOf(candidate);
+
+/** What a pet's breed can be set to, best first. Mixed/Unknown, `null`, is always among them. */
+export function breedChoices(
+  candidates: Candidate[],
+): { breedId: string | null; candidate?: Candidate }[] {
+  const scored = candidates
+    .filter(articleOf)
+    .map((candidate) => ({ breedId: candidate.breedId, candidate }));
+  return candidates.some(isMix) ? scored : [...scored, { breedId: null }];
+}

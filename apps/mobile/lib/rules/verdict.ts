@@ -25,6 +25,9 @@ export type Verdict =
   | { kind: 'noBreed'; species: Species }
   | { kind: 'none' };
 
+/** A verdict with at least one candidate. */
+export type NamedVerdict = Extract<Verdict, { best: Candidate }>;
+
 export type Answer = Pick<Identification, 'species' | 'candidates'>;
 
 export const percentOf = ({ confidence }: Pick<Candidate, 'confidence'>) =>
