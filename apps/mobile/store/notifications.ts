@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import type { NotificationPermission } from '@/lib/notifier/types';
 import { createQueue } from '@/lib/queue';
+import { recordTitle } from '@/lib/recordTitle';
 import { alertId, planAlerts } from '@/lib/rules/alerts';
 
 import { all, bestEffort, inTurn, put, useAppStore } from './appStore';
@@ -15,6 +16,9 @@ interface NotificationState {
 }
 
 export const useNotificationState = create<NotificationState>()(() => ({ failed: false }));
+
+/** A system that has not answered by then is reported, and holds up no later attempt. */
+const PATIENCE_MS = 15_000;
 
 // A queue of its own, so that a save never waits behind 60 calls to the system.
 const oneAtATime = createQueue();
@@ -38,7 +42,8 @@ async function reconcile(): Promise<boolean> {
   useNotificationState.setState({ permission });
 
   const known = new Set(await notifier.list());
-  const { schedule, keep } = planAlerts(all('reminders'), all('pets'), Date.now());
+  const worded = all('reminders').map((one) => ({ ...one, title: recordTitle(one) }));
+  const { schedule, keep } = planAlerts(worded, all('pets'), Date.now());
   const live = new Set([...known].filter((id) => keep.has(id)));
 
   const cancelled = await Promise.allSettled(
@@ -57,12 +62,20 @@ async function reconcile(): Promise<boolean> {
   return [...cancelled, ...scheduled].every(({ status }) => status === 'fulfilled');
 }
 
+const reconcileInTime = () =>
+  new Promise<boolean>((resolve, reject) => {
+    const timer = setTimeout(reject, PATIENCE_MS);
+    void reconcile()
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+
 /** Makes what is scheduled match what is stored. Never rejects: a failure shows as a banner. */
 export const reconcileNotifications = () =>
   oneAtATime(async () => {
     // Before a load the store is empty, and matching that would cancel everything.
     if (useAppStore.getState().status !== 'ready') return;
-    const succeeded = await reconcile().catch(() => false);
+    const succeeded = await reconcileInTime().catch(() => false);
     useNotificationState.setState({ failed: !succeeded });
   });
 
@@ -77,12 +90,11 @@ export function rescheduleNotifications() {
 
 /** Shows the system's question if it can still be shown, then schedules what it allows. */
 export async function askForNotifications() {
-  const { notifier } = services;
-  const ask = async () =>
-    (await notifier.permissionStatus()) === 'askable' && notifier.requestPermission();
-  await bestEffort(ask());
+  await reconcileNotifications();
+  if (useNotificationState.getState().permission !== 'askable') return;
+  await bestEffort(services.notifier.requestPermission());
   await reconcileNotifications();
 }
 
-export const onNotificationTap = (listener: (petId: string) => void) =>
+export const onNotificationTap = (listener: (petId: string, alertId: string) => void) =>
   services.notifier.onTap(listener);

@@ -1,5 +1,6 @@
 import type { PetFields } from '@/lib/rules/forms/petForm';
 import { MAX_PETS } from '@/lib/rules/limits';
+import type { Pet } from '@/lib/storedFormat';
 
 import { all, bestEffort, find, inTurn, put, remove, useAppStore } from './appStore';
 import { linkIdentification } from './identifications';
@@ -17,6 +18,15 @@ export const usePet = (id: string | undefined) =>
 
 export function requirePet(id: string) {
   if (!find('pets', id)) throw new Error(`There is no pet with the id ${id}.`);
+}
+
+/** Call it in turn. Returns what the profile said before. */
+export async function setNeutered(id: string, neutered: Pet['neutered']) {
+  const pet = find('pets', id);
+  if (pet && pet.neutered !== neutered) {
+    await put('pets', [{ ...pet, neutered, updatedAt: Date.now() }]);
+  }
+  return pet?.neutered;
 }
 
 /** The result that a new pet was created from. */
@@ -44,7 +54,7 @@ export async function savePet(fields: PetFields & { id: string }, origin: PetOri
     }
     await bestEffort(linkIdentification(origin.identificationId, fields.id));
   });
-  await reconcileNotifications();
+  void reconcileNotifications();
 }
 
 async function removeBelongings(petId: string) {
@@ -80,5 +90,5 @@ export async function deletePet(id: string) {
     await bestEffort(finishPetDeletions());
     await bestEffort(deleteNotedPhotos());
   });
-  await reconcileNotifications();
+  void reconcileNotifications();
 }

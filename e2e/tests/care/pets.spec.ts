@@ -61,6 +61,20 @@ test('a pet is added offline with every field, and is still there after a reload
   ]);
 });
 
+test('a Beagle is still a Beagle after a stray tap on Cat, even past 30', async ({ page }) => {
+  const pets = [aPet({ breedId: 'beagle', birthday: '1997-03-01' })];
+  await openApp(page, '/pet/rex', { records: { pets } });
+  await tap(page, 'Edit pet');
+  await choose(page, 'Species', 'Cat');
+  await choose(page, 'Species', 'Dog');
+  await field(page, 'Notes (optional)').fill('A record holder');
+  await tap(page, 'Save');
+  await expectHeading(page, 'Rex');
+  expect(await storedRecords(page, 'pets')).toMatchObject([
+    { breedId: 'beagle', birthday: '1997-03-01', notes: 'A record holder' },
+  ]);
+});
+
 test('leaving a changed form asks first, and discarding deletes the chosen photo', async ({
   page,
 }) => {

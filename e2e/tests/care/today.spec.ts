@@ -61,7 +61,7 @@ test('reminders are listed by due date with overdue ones marked, and can be snoo
   page,
 }) => {
   const due = (title: string, hours: number) =>
-    aReminder({ id: title, title, dueAt: NOW + hours * HOUR });
+    aReminder({ id: title, title, dueAt: NOW + hours * HOUR, anchorTime: '07:15' });
   const reminders = [due('Soon', 30), due('Far', 8 * 24), due('Late', -400 * 24)];
   await openApp(page, '/', { records: { pets, reminders } });
   const rows = page.getByTestId('due-reminder');
@@ -69,10 +69,53 @@ test('reminders are listed by due date with overdue ones marked, and can be snoo
 
   await rows.first().click();
   await tap(page, 'Snooze 1 day');
-  await expect(rows).toHaveText([/Late.*Tomorrow, 12:0/, /Soon/]);
+  await expect(rows).toHaveText([/Late.*Tomorrow, 7:15/, /Soon/]);
   await rows.first().click();
   await tap(page, 'Open pet');
   await expectHeading(page, 'Rex');
+});
+
+test('a daily reminder that is snoozed late and done late misses no day', async ({ page }) => {
+  const la = (time: string) => Date.parse(`2027-01-${time}-08:00`);
+  const daily = aReminder({ dueAt: la('11T08:00'), anchorTime: '08:00', repeatUnit: 'day' });
+  await setClock(page, la('12T20:30'));
+  await openApp(page, '/', { records: { pets, reminders: [daily] } });
+  await tap(page, /Worming tablet/);
+  await tap(page, 'Snooze 1 day');
+  await expect(page.getByRole('status')).toContainText(/Snoozed · Tomorrow, 8:00\sAM/);
+
+  await setClock(page, la('13T20:40'));
+  await page.reload();
+  await tap(page, /Worming tablet/);
+  await tap(page, 'Done');
+  await expect(button(page, /Worming tablet\sTomorrow, 8:00\sAM/)).toBeVisible();
+});
+
+test('an empty Today leads to Identify too', async ({ page }) => {
+  await openApp(page);
+  await tap(page, 'Identify a photo');
+  await expect(button(page, 'Take photo')).toBeVisible();
+});
+
+test.describe('on a British phone', () => {
+  test.use({ locale: 'en-GB' });
+
+  test('all of the seventh day is due soon, in British form', async ({ page }) => {
+    const reminders = [aReminder({ dueAt: Date.parse('2027-03-17T15:00-07:00') })];
+    await openApp(page, '/', { records: { pets, reminders } });
+    await expect(page.getByTestId('due-reminder')).toContainText('17 Mar 2027, 15:00');
+  });
+});
+
+test('titles that the app filled in follow the language, and typed ones stay', async ({ page }) => {
+  const reminders = [
+    aReminder({ id: 'filled', type: 'bath', title: 'Bath', dueAt: NOW }),
+    aReminder({ id: 'typed', type: 'other', title: 'Bath', dueAt: NOW + HOUR }),
+  ];
+  await openApp(page, '/', { records: { pets, reminders }, settings: { language: 'es' } });
+  await expect(page.getByTestId('due-reminder')).toHaveText([/Rex · Baño/, /Rex · Bath/]);
+  await page.goto('/pet/rex/reminder?recordId=filled');
+  await expect(field(page, 'Título')).toHaveValue('Baño');
 });
 
 test('choosing Spanish translates the interface and the tips, and lasts', async ({ page }) => {

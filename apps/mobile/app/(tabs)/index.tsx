@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { NoPets } from '@/components/pets/NoPets';
@@ -23,7 +24,15 @@ export default function TodayScreen() {
       {pets.length > 0 ? (
         <TodayList pets={pets} now={now} />
       ) : (
-        <NoPets title={t('today.empty.title')} message={t('today.empty.message')} />
+        <NoPets
+          title={t('today.empty.title')}
+          message={t('today.empty.message')}
+          secondaryAction={{
+            label: t('today.empty.identify'),
+            icon: 'camera-outline',
+            onPress: () => router.navigate('/identify'),
+          }}
+        />
       )}
     </Screen>
   );

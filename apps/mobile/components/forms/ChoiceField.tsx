@@ -1,10 +1,10 @@
 import { Segmented } from '@/components/ui/Segmented';
 
-import { Field, useField, type FieldProps } from './Field';
+import { Field, useField, type Cautioned, type FieldProps } from './Field';
 import { PickerControl } from './PickerControl';
 import type { Option } from './controls';
 
-interface ChoiceFieldProps<Value> extends FieldProps {
+interface ChoiceFieldProps<Value> extends FieldProps, Cautioned {
   options: Option<Value>[];
   /** Runs after the field has changed, for fields that depend on this one. */
   onChosen?: (value: Value, before: Value) => void;
@@ -13,7 +13,7 @@ interface ChoiceFieldProps<Value> extends FieldProps {
 }
 
 export function ChoiceField<Value extends string>(props: ChoiceFieldProps<Value>) {
-  const { name, label, hint, options, onChosen, control } = props;
+  const { name, label, hint, caution, options, onChosen, control } = props;
   const field = useField(name);
   const value = field.value as Value;
   const Control = control === 'picker' ? PickerControl : Segmented;
@@ -24,7 +24,7 @@ export function ChoiceField<Value extends string>(props: ChoiceFieldProps<Value>
   }
 
   return (
-    <Field label={label} hint={hint}>
+    <Field label={label} hint={hint} caution={caution}>
       <Control label={label} options={options} value={value} onChange={choose} />
     </Field>
   );

@@ -30,8 +30,9 @@ export function DateControl(props: DateControlProps) {
   const picker = {
     mode,
     value: new Date(instant),
-    minimumDate: limit(earliest, '00:00'),
-    maximumDate: limit(latest, '23:59'),
+    // A picker would move a saved date that has since left its range.
+    minimumDate: limit(earliest && value && value < earliest ? value : earliest, '00:00'),
+    maximumDate: limit(latest && value > latest ? value : latest, '23:59'),
     onValueChange: (_: unknown, chosen: Date) =>
       onChange(mode === 'date' ? toIsoDate(chosen) : toClockTime(chosen)),
   };

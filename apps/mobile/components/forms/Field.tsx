@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Notice } from '@/components/ui/Notice';
 import { themedStyles } from '@/hooks/layout/useTheme';
 import { useFormats } from '@/hooks/useFormats';
 import { weightLimits } from '@/lib/rules/forms/entryForm';
@@ -16,6 +17,11 @@ export interface FieldProps {
   name: string;
   label: string;
   hint?: string;
+}
+
+export interface Cautioned {
+  /** Something about the value that the user may not expect. It does not stop the save. */
+  caution?: string | false;
 }
 
 /** A text-valued field of the surrounding form, with its error in words. */
@@ -39,14 +45,36 @@ export function useField(name: string) {
   return { ...field, error: t(`forms.problem.${problem}`, limits) };
 }
 
-interface LabelledProps extends Omit<FieldProps, 'name'> {
+interface LabelledProps extends Omit<FieldProps, 'name'>, Cautioned {
   error?: string;
   children: ReactNode;
 }
 
-/** A label above a control, and its error or hint below. */
-export function Field({ label, hint, error, children }: LabelledProps) {
+function Remark({ hint, caution, error }: Pick<LabelledProps, 'hint' | 'caution' | 'error'>) {
+  if (error) {
+    return (
+      <AppText role="alert" variant="label" color="danger">
+        {error}
+      </AppText>
+    );
+  }
+  if (caution) return <Notice tone="warning" message={caution} />;
+  if (!hint) return null;
+  return (
+    <AppText variant="caption" color="quiet">
+      {hint}
+    </AppText>
+  );
+}
+
+/** A label above a control, and its error, caution or hint below. */
+export function Field({ label, children, ...remarks }: LabelledProps) {
   const styles = useFieldStyles();
+  const { caution } = remarks;
+  useEffect(() => {
+    if (caution) AccessibilityInfo.announceForAccessibility(caution);
+  }, [caution]);
+
   return (
     <View style={styles.field}>
       {/* The control carries the same words for screen readers. */}
@@ -54,17 +82,7 @@ export function Field({ label, hint, error, children }: LabelledProps) {
         {label}
       </AppText>
       {children}
-      {error ? (
-        <AppText role="alert" variant="label" color="danger">
-          {error}
-        </AppText>
-      ) : (
-        hint && (
-          <AppText variant="caption" color="quiet">
-            {hint}
-          </AppText>
-        )
-      )}
+      <Remark {...remarks} />
     </View>
   );
 }

@@ -5,10 +5,14 @@ import type { EntryType } from '@/lib/storedFormat';
 
 import { ChoiceField } from './ChoiceField';
 import { optionsOf } from './controls';
+import type { Cautioned } from './Field';
 import { TextField } from './TextField';
 
 /** The title starts as the type's name, and follows the type until the user writes their own. */
-export function TypeAndTitleFields({ types }: { types: readonly EntryType[] }) {
+export function TypeAndTitleFields({
+  types,
+  caution,
+}: { types: readonly EntryType[] } & Cautioned) {
   const { t } = useTranslation();
   const { getValues, setValue } = useFormContext<{ title: string }>();
   const nameOf = (type: EntryType) => t(`health.types.${type}`);
@@ -25,6 +29,7 @@ export function TypeAndTitleFields({ types }: { types: readonly EntryType[] }) {
         control="picker"
         label={t('forms.type')}
         options={optionsOf(types, nameOf)}
+        caution={caution}
         onChosen={followType}
       />
       <TextField name="title" label={t('forms.title')} selectTextOnFocus />

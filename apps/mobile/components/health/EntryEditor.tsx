@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +13,7 @@ import { goBack } from '@/components/ui/IconButton';
 import { useToday } from '@/hooks/care/useNow';
 import { useSheet } from '@/hooks/layout/useSheet';
 import { useFormats } from '@/hooks/useFormats';
+import { recordTitle } from '@/lib/recordTitle';
 import { entryForm, type EntryFields } from '@/lib/rules/forms/entryForm';
 import { ENTRY_TYPES, type HealthEntry } from '@/lib/storedFormat';
 import { offersScheduleNext } from '@/lib/rules/reminders';
@@ -27,30 +29,35 @@ export function EntryEditor({ pet, id, saved }: EditorProps<HealthEntry>) {
   const { units } = useSettings();
   const today = useToday();
   const scheduleNext = useSheet<HealthEntry>(goBack);
+  const [wasNeutered] = useState(pet.neutered === 'yes');
   const asked = useLocalSearchParams<{ type?: string }>().type;
   const firstType = saved?.type ?? ENTRY_TYPES.find((type) => type === asked) ?? 'vaccination';
 
   const form = useForm({
-    resolver: zodResolver(entryForm({ today, units, locale, savedKg: saved?.weightKg })),
+    resolver: zodResolver(entryForm({ today, units, locale, birthday: pet.birthday, saved })),
     defaultValues: {
       type: firstType,
-      title: saved?.title ?? t(`health.types.${firstType}`),
+      title: saved ? recordTitle(saved) : t(`health.types.${firstType}`),
       date: saved?.date ?? today,
       weight: saved?.weightKg ? formatWeightValue(saved.weightKg, units, locale) : '',
       notes: saved?.notes ?? '',
     },
   });
-  const isWeight = useWatch({ control: form.control, name: 'type' }) === 'weight';
+  const [type, weight] = useWatch({ control: form.control, name: ['type', 'weight'] });
+  const cautions = [
+    type !== 'weight' && weight !== '' && t('health.editor.dropsWeight', { weight, units }),
+    type === 'neuter' && !wasNeutered && t('health.editor.marksNeutered', { name: pet.name }),
+  ];
 
   async function save(fields: EntryFields) {
     const entry = await saveEntry({ ...fields, id, petId: pet.id });
-    return offersScheduleNext(entry) ? () => scheduleNext.open(entry) : undefined;
+    return offersScheduleNext(entry, saved) ? () => scheduleNext.open(entry) : undefined;
   }
 
   const deletion = saved && {
     label: t('health.editor.delete'),
     question: t('health.editor.deleteQuestion'),
-    message: t('forms.cannotUndo'),
+    message: t(saved.type === 'neuter' ? 'health.editor.staysNeutered' : 'forms.cannotUndo'),
     onDelete: () => deleteEntry(id),
   };
 
@@ -63,8 +70,8 @@ export function EntryEditor({ pet, id, saved }: EditorProps<HealthEntry>) {
         onSave={save}
         deletion={deletion}
       >
-        <TypeAndTitleFields types={ENTRY_TYPES} />
-        {isWeight && (
+        <TypeAndTitleFields types={ENTRY_TYPES} caution={cautions.filter(Boolean).join(' ')} />
+        {type === 'weight' && (
           <TextField
             name="weight"
             label={t('health.editor.weight', { units })}

@@ -18,6 +18,7 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: HealthEntry }
   const { t } = useTranslation();
   const styles = useStyles();
   const text = useCareText();
+  const title = text.title(entry);
   const typeName = t(`health.types.${entry.type}`);
   const edit = () => router.navigate(petRoutes.entryEditor(entry.petId, { recordId: entry.id }));
 
@@ -26,8 +27,8 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: HealthEntry }
       <Card flush>
         <Row
           icon={TYPE_ICONS[entry.type]}
-          title={dotted(entry.title, entry.weightKg !== null && text.weight(entry.weightKg))}
-          subtitle={dotted(text.date(entry.date), entry.title !== typeName && typeName)}
+          title={dotted(title, entry.weightKg !== null && text.weight(entry.weightKg))}
+          subtitle={dotted(text.date(entry.date), title !== typeName && typeName)}
           trailing={<Icon name="chevron-forward" size={18} />}
         />
         {entry.notes !== '' && (

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { Species } from '@petbreed/catalog';
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -11,15 +12,10 @@ import { FormScreen } from '@/components/forms/FormScreen';
 import { PhotoField } from '@/components/forms/PhotoField';
 import { TextField } from '@/components/forms/TextField';
 import { useToday } from '@/hooks/care/useNow';
+import { useEntries } from '@/hooks/care/usePetRecords';
 import { newId } from '@/lib/ids';
 import { petRoutes } from '@/lib/petRoutes';
-import {
-  breedWithin,
-  earliestBirthday,
-  petForm,
-  petValues,
-  type PetFields,
-} from '@/lib/rules/forms/petForm';
+import { earliestBirthday, petForm, petValues, type PetFields } from '@/lib/rules/forms/petForm';
 import { NEUTERED_ANSWERS, SEXES, type Pet } from '@/lib/storedFormat';
 import { showToast } from '@/lib/toast';
 import { deletePet, savePet, type PetOrigin } from '@/store/pets';
@@ -40,10 +36,18 @@ export function PetEditor({ saved, origin }: PetEditorProps) {
   const today = useToday();
   const [id] = useState(() => saved?.id ?? newId());
   const form = useForm({
-    resolver: zodResolver(petForm(today)),
+    resolver: zodResolver(petForm(today, saved?.birthday)),
     defaultValues: petValues(saved ?? origin),
   });
-  const species = useWatch({ control: form.control, name: 'species' });
+  const [species, birthday] = useWatch({ control: form.control, name: ['species', 'birthday'] });
+  const firstEntry = useEntries(id).at(-1);
+
+  // Each species keeps its own breed, so that a stray tap on the other one loses nothing.
+  const breeds = useRef({ cat: '', dog: '' });
+  function swapBreed(chosen: Species, before: Species) {
+    breeds.current[before] = form.getValues('breedId');
+    form.setValue('breedId', breeds.current[chosen], { shouldDirty: true });
+  }
 
   const originPhoto = origin?.photoUri;
   useEffect(() => (originPhoto ? holdPhoto(originPhoto) : undefined), [originPhoto]);
@@ -83,9 +87,7 @@ export function PetEditor({ saved, origin }: PetEditorProps) {
         control="segments"
         label={t('pets.editor.species')}
         options={optionsOf(SPECIES, (value) => t(`common.species.${value}`))}
-        onChosen={(chosen) =>
-          form.setValue('breedId', breedWithin(chosen, form.getValues('breedId')))
-        }
+        onChosen={swapBreed}
       />
       <BreedField key={species} species={species} />
       <DateField
@@ -94,6 +96,7 @@ export function PetEditor({ saved, origin }: PetEditorProps) {
         clearLabel={t('pets.editor.clearBirthday')}
         earliest={earliestBirthday(today)}
         latest={today}
+        caution={firstEntry && birthday > firstEntry.date && t('pets.editor.entriesBeforeBirth')}
       />
       <ChoiceField
         name="sex"

@@ -9,6 +9,7 @@ import { petRoutes } from '@/lib/petRoutes';
 import { isWeighing } from '@/lib/rules/log';
 import type { Pet } from '@/lib/storedFormat';
 
+import { DueReminders } from './DueReminders';
 import { PetSections } from './PetSections';
 import { PetDetails, PetSummary } from './PetSummary';
 import { WeightCard } from './WeightCard';
@@ -28,6 +29,7 @@ export function PetProfile({ pet }: { pet: Pet }) {
       action={<IconButton icon="pencil" label={t('pets.editor.editTitle')} onPress={edit} />}
     >
       <PetSummary pet={pet} weightKg={weighings.at(-1)?.weightKg} />
+      <DueReminders pet={pet} />
       <WeightCard petId={pet.id} weighings={weighings} />
       <PetSections petId={pet.id} lastEntry={entries[0]} />
       <PetDetails pet={pet} />

@@ -24,7 +24,9 @@ export function PetSections({ petId, lastEntry }: { petId: string; lastEntry?: H
         icon="medkit-outline"
         title={t('health.title')}
         subtitle={
-          lastEntry ? dotted(lastEntry.title, text.date(lastEntry.date)) : t('health.empty.title')
+          lastEntry
+            ? dotted(text.title(lastEntry), text.date(lastEntry.date))
+            : t('health.empty.title')
         }
         onPress={() => router.navigate(petRoutes.healthLog(petId))}
       />
@@ -32,7 +34,7 @@ export function PetSections({ petId, lastEntry }: { petId: string; lastEntry?: H
       <Row
         icon="alarm-outline"
         title={t('reminders.title')}
-        subtitle={next ? `${next.title}\n${text.due(next, now)}` : t('reminders.noneOn')}
+        subtitle={next ? `${text.title(next)}\n${text.due(next, now)}` : t('reminders.noneOn')}
         subtitleColor={next && isOverdue(next, now) ? 'danger' : 'quiet'}
         onPress={() => router.navigate(petRoutes.reminders(petId))}
       />

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RecordList } from '@/components/pets/RecordList';
@@ -6,15 +7,23 @@ import { useNotificationStatus } from '@/hooks/care/useNotificationStatus';
 import { useNow } from '@/hooks/care/useNow';
 import { useReminders } from '@/hooks/care/usePetRecords';
 import { petRoutes } from '@/lib/petRoutes';
-import type { Pet } from '@/lib/storedFormat';
+import { alertId } from '@/lib/rules/alerts';
+import type { Pet, Reminder } from '@/lib/storedFormat';
 
 import { AlertsBanner } from './AlertsBanner';
 import { ReminderRow } from './ReminderRow';
 
+/** Those that were off as the screen opened go last, so that no row moves when it is switched. */
+function useSteadyOrder(reminders: Reminder[]) {
+  const [off] = useState(() => new Set(reminders.filter(({ enabled }) => !enabled).map(alertId)));
+  const rank = (reminder: Reminder) => Number(off.has(alertId(reminder)));
+  return [...reminders].sort((a, b) => rank(a) - rank(b));
+}
+
 export function ReminderList({ pet }: { pet: Pet }) {
   const { t } = useTranslation();
   const now = useNow();
-  const reminders = useReminders(pet.id);
+  const reminders = useSteadyOrder(useReminders(pet.id));
   const status = useNotificationStatus()?.status;
   // The system's question comes with the first reminder, so there is nothing to explain before it.
   const quiet = status === 'granted' || (status === 'askable' && reminders.length === 0);

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TYPE_ICONS } from '@/components/health/typeIcons';
 import { Card } from '@/components/ui/Card';
@@ -16,15 +15,11 @@ import { setReminderEnabled } from '@/store/reminders';
 
 export const ReminderRow = memo(function ReminderRow(props: { reminder: Reminder; now: number }) {
   const { reminder, now } = props;
-  const { t } = useTranslation();
   const styles = useStyles();
   const text = useCareText();
-  const { id, petId, title, type, enabled, lastDoneAt } = reminder;
-  const off =
-    lastDoneAt === null
-      ? t('reminders.off')
-      : t('reminders.lastDone', { date: text.date(lastDoneAt) });
-  const lines = [enabled ? text.due(reminder, now) : off, text.repeat(reminder)];
+  const { id, petId, type, enabled } = reminder;
+  const title = text.title(reminder);
+  const lines = [text.status(reminder, now), text.repeat(reminder)];
 
   return (
     <Card flush style={styles.card}>

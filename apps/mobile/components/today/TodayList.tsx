@@ -4,6 +4,8 @@ import { FlatList, View } from 'react-native';
 
 import { Disclaimer } from '@/components/disclaimer/Disclaimer';
 import { AlertsBanner } from '@/components/reminders/AlertsBanner';
+import { DueReminderRow } from '@/components/reminders/DueReminderRow';
+import { ReminderSheet } from '@/components/reminders/ReminderSheet';
 import { AppText } from '@/components/ui/AppText';
 import { SectionTitle } from '@/components/ui/Header';
 import { useContentStyle } from '@/hooks/layout/useContentStyle';
@@ -12,11 +14,9 @@ import { useSheet } from '@/hooks/layout/useSheet';
 import { themedStyles } from '@/hooks/layout/useTheme';
 import { toIsoDate } from '@/lib/rules/dates';
 import type { Pet } from '@/lib/storedFormat';
-import { dueSoon, type PetReminder } from '@/lib/rules/reminders';
+import { dueWithin, type PetReminder } from '@/lib/rules/reminders';
 import { useAppStore } from '@/store/appStore';
 
-import { DueReminderRow } from './DueReminderRow';
-import { ReminderSheet } from './ReminderSheet';
 import { TipCard } from './TipCard';
 
 type Item = PetReminder | 'tipsHeading' | Pet;
@@ -24,6 +24,7 @@ type Item = PetReminder | 'tipsHeading' | Pet;
 const keyOf = (item: Item) =>
   typeof item === 'string' ? item : 'reminder' in item ? `due ${item.reminder.id}` : item.id;
 
+const DAYS_AHEAD = 7;
 const ROWS_PER_SCREEN = 8;
 
 /** The reminders that are due, then a tip card for each pet. */
@@ -32,7 +33,7 @@ export function TodayList({ pets, now }: { pets: Pet[]; now: number }) {
   const styles = useStyles();
   const sheet = useSheet<PetReminder>();
   const reminders = useAppStore((state) => state.reminders);
-  const due = useMemo(() => dueSoon(reminders, pets, now), [reminders, pets, now]);
+  const due = useMemo(() => dueWithin(DAYS_AHEAD, reminders, pets, now), [reminders, pets, now]);
   // A browser can never alert. Reminders and Settings say so, and Today need not every day.
   const canMend = useNotificationStatus()?.action !== undefined;
   const items: Item[] = [...due, 'tipsHeading', ...pets];
@@ -47,7 +48,7 @@ export function TodayList({ pets, now }: { pets: Pet[]; now: number }) {
       );
     }
     if ('reminder' in item) {
-      return <DueReminderRow {...item} now={now} onOpen={sheet.open} />;
+      return <DueReminderRow {...item} now={now} namesPet onOpen={sheet.open} />;
     }
     return <TipCard pet={item} today={toIsoDate(now)} />;
   }
@@ -73,7 +74,7 @@ export function TodayList({ pets, now }: { pets: Pet[]; now: number }) {
         contentContainerStyle={[useContentStyle(), styles.stack]}
         ListHeaderComponent={header}
       />
-      <ReminderSheet sheet={sheet} now={now} />
+      <ReminderSheet sheet={sheet} now={now} offersPet />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useBreedText } from '@/hooks/useBreedText';
 import { useFormats } from '@/hooks/useFormats';
+import { recordTitle } from '@/lib/recordTitle';
 import { ageOn } from '@/lib/rules/age';
 import { dayNumber, toIsoDate } from '@/lib/rules/dates';
 import type { Pet, Reminder } from '@/lib/storedFormat';
@@ -19,8 +20,19 @@ export function useCareText() {
   const { locale, date, time } = useFormats();
   const textOf = useBreedText();
 
+  function due(reminder: Reminder, now: number) {
+    const { dueAt } = reminder;
+    const nearDay = NEAR_DAYS[dayNumber(toIsoDate(dueAt)) - dayNumber(toIsoDate(now)) + 1];
+    const day = nearDay ? t(`reminders.day.${nearDay}`) : date(dueAt);
+    const when = `${day}, ${time(dueAt)}`;
+    if (!isOverdue(reminder, now)) return when;
+    return t('reminders.overdue', { when: nearDay ? when : day });
+  }
+
   return {
     date,
+    time,
+    title: recordTitle,
     weight: (kg: number) => formatWeight(kg, units, locale),
 
     breed({ breedId }: Pick<Pet, 'breedId'>) {
@@ -34,13 +46,13 @@ export function useCareText() {
       return count === 0 ? t('pets.age.newborn') : t(`pets.age.${unit}`, { count });
     },
 
-    due(reminder: Reminder, now: number) {
-      const { dueAt } = reminder;
-      const nearDay = NEAR_DAYS[dayNumber(toIsoDate(dueAt)) - dayNumber(toIsoDate(now)) + 1];
-      const day = nearDay ? t(`reminders.day.${nearDay}`) : date(dueAt);
-      const when = `${day}, ${time(dueAt)}`;
-      if (!isOverdue(reminder, now)) return when;
-      return t('reminders.overdue', { when: nearDay ? when : day });
+    due,
+
+    status(reminder: Reminder, now: number) {
+      if (reminder.enabled) return due(reminder, now);
+      return reminder.lastDoneAt === null
+        ? t('reminders.off')
+        : t('reminders.lastDone', { date: date(reminder.lastDoneAt) });
     },
 
     repeat: ({ repeatUnit, repeatEvery }: Reminder) =>

@@ -1,6 +1,6 @@
-import * as Linking from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 
+import { openSettingsAction } from '@/lib/openSettings';
 import {
   askForNotifications,
   rescheduleNotifications,
@@ -18,7 +18,7 @@ export function useNotificationStatus() {
     granted: undefined,
     unsupported: undefined,
     askable: { label: t('reminders.alerts.allow'), onPress: askForNotifications },
-    denied: { label: t('common.openSettings'), onPress: () => void Linking.openSettings() },
+    denied: openSettingsAction(),
     failed: { label: t('common.retry'), onPress: rescheduleNotifications },
   };
   return {

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { latestWeighings, newestEntryFirst, newestMomentFirst } from '@/lib/rules/log';
-import { enabledThenSoonest } from '@/lib/rules/reminders';
+import { soonestFirst } from '@/lib/rules/reminders';
 import { useAppStore } from '@/store/appStore';
 
 function useOwned<T extends { petId: string }>(
@@ -20,8 +20,7 @@ const useAll = <C extends 'entries' | 'reminders' | 'moments'>(collection: C) =>
 
 export const useEntries = (petId: string) => useOwned(useAll('entries'), petId, newestEntryFirst);
 
-export const useReminders = (petId: string) =>
-  useOwned(useAll('reminders'), petId, enabledThenSoonest);
+export const useReminders = (petId: string) => useOwned(useAll('reminders'), petId, soonestFirst);
 
 export const useMoments = (petId: string) => useOwned(useAll('moments'), petId, newestMomentFirst);
 

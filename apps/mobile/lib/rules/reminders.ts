@@ -1,14 +1,9 @@
 import { nameKey } from '@petbreed/catalog';
 
-import { addDays, addMonths, DAY_MS, toInstant, toIsoDate } from './dates';
 import type { HealthEntry, Pet, Reminder } from '../storedFormat';
+import { addDays, toInstant, toIsoDate } from './dates';
 
-const TODAY_LOOKS_AHEAD_MS = 7 * DAY_MS;
-
-const soonestFirst = (a: Reminder, b: Reminder) => a.dueAt - b.dueAt;
-
-export const enabledThenSoonest = (a: Reminder, b: Reminder) =>
-  Number(b.enabled) - Number(a.enabled) || soonestFirst(a, b);
+export const soonestFirst = (a: Reminder, b: Reminder) => a.dueAt - b.dueAt;
 
 export const isOverdue = (reminder: Reminder, now: number) =>
   reminder.enabled && reminder.dueAt < now;
@@ -27,69 +22,33 @@ export function activeReminders(reminders: readonly Reminder[], pets: readonly P
   });
 }
 
-/** What Today lists: due within 7 days, or overdue by however long. */
-export const dueSoon = (reminders: readonly Reminder[], pets: readonly Pet[], now: number) =>
-  activeReminders(reminders, pets).filter(
-    ({ reminder }) => reminder.dueAt <= now + TODAY_LOOKS_AHEAD_MS,
-  );
-
-/** In another time zone, `dueAt` can lie across midnight from the date that was meant. */
-function dateOfTurn({ dueAt, anchorTime }: Reminder) {
-  const due = toIsoDate(dueAt);
-  return addDays(due, Math.round((dueAt - toInstant(due, anchorTime)) / DAY_MS));
+/** Due by the end of the day that is `days` from today, or overdue by however long. */
+export function dueWithin(
+  days: number,
+  reminders: readonly Reminder[],
+  pets: readonly Pet[],
+  now: number,
+) {
+  const end = toInstant(addDays(toIsoDate(now), days + 1), '00:00');
+  return activeReminders(reminders, pets).filter(({ reminder }) => reminder.dueAt < end);
 }
 
-function dateAfterSteps(reminder: Reminder, steps: number) {
-  const { dueAt, repeatUnit, repeatEvery, anchorDay } = reminder;
-  const units = steps * repeatEvery;
-  if (repeatUnit !== 'month') {
-    return addDays(dateOfTurn(reminder), repeatUnit === 'week' ? units * 7 : units);
-  }
-  // West of where it was set, a turn can fall on the eve of its day, and must not come twice.
-  const morrow = addDays(toIsoDate(dueAt), 1);
-  // Snoozed from 31 January into February, it is still January's turn: February's is not skipped.
-  const lastMonthsTurn = addMonths(morrow, 0, anchorDay) > morrow;
-  return addMonths(morrow, lastMonthsTurn ? units - 1 : units, anchorDay);
-}
+/** For a new dose, or one whose type or date has changed. */
+export const offersScheduleNext = ({ type, date }: HealthEntry, before?: HealthEntry) =>
+  (type === 'vaccination' || type === 'deworming') &&
+  (type !== before?.type || date !== before.date);
 
-/** Steps by the local calendar, keeping the time of day: at least once, then on past `now`. */
-export function nextDueAt(reminder: Reminder, now: number): number {
-  for (let steps = 1; ; steps += 1) {
-    const dueAt = toInstant(dateAfterSteps(reminder, steps), reminder.anchorTime);
-    if (dueAt > now) return dueAt;
-  }
-}
-
-export const afterDone = (reminder: Reminder, now: number): Reminder =>
-  reminder.repeatUnit === 'none'
-    ? { ...reminder, lastDoneAt: now, enabled: false }
-    : { ...reminder, lastDoneAt: now, dueAt: nextDueAt(reminder, now) };
-
-export const entryForDone = (reminder: Reminder, now: number): HealthEntry => ({
-  // The id holds until Done has been saved, so trying again after a failure adds no second entry.
-  id: `${reminder.id}-${reminder.lastDoneAt ?? 'first'}`,
-  petId: reminder.petId,
-  type: reminder.type,
-  date: toIsoDate(now),
-  title: reminder.title,
-  weightKg: null,
-  notes: '',
-  createdAt: now,
-});
-
-export function afterSnooze(reminder: Reminder, now: number): Reminder {
-  const dayLater = reminder.dueAt + DAY_MS;
-  return { ...reminder, dueAt: dayLater > now ? dayLater : now + DAY_MS };
-}
-
-export const offersScheduleNext = ({ type }: HealthEntry) =>
-  type === 'vaccination' || type === 'deworming';
-
-/** "Rabies" matches "Rabies booster", but not the same pet's other vaccinations. */
-export function matchingReminder(entry: HealthEntry, reminders: readonly Reminder[]) {
-  const given = nameKey(entry.title);
+/** Every reminder of the entry's pet and type, with the same title first: only the owner knows. */
+export function remindersToMove(
+  entry: HealthEntry,
+  reminders: readonly Reminder[],
+  titleOf: (record: HealthEntry | Reminder) => string,
+) {
+  const exact = (reminder: Reminder) =>
+    Number(nameKey(titleOf(reminder)) === nameKey(titleOf(entry)));
   return reminders
     .filter(({ petId, type }) => petId === entry.petId && type === entry.type)
-    .sort(enabledThenSoonest)
-    .find(({ title }) => nameKey(title).includes(given) || given.includes(nameKey(title)));
+    .sort(
+      (a, b) => exact(b) - exact(a) || Number(b.enabled) - Number(a.enabled) || soonestFirst(a, b),
+    );
 }

@@ -23,10 +23,14 @@ export function formatNumber(value: number, locale: string, maximumFractionDigit
   return formatter.format(value);
 }
 
-/** A weight without its unit: to the gram below 1, where a kitten's gain is counted in grams. */
+/**
+ * A weight without its unit, to three decimals: a kitten's gain is counted in grams. A larger one
+ * that was typed in the other unit gets two, since its third would be noise.
+ */
 export function formatWeightValue(kg: number, units: Units, locale: string) {
   const value = fromKg(kg, units);
-  return formatNumber(value, locale, value < 1 ? 3 : 2);
+  const asTyped = Math.abs(value - Number(value.toFixed(3))) < 1e-9;
+  return formatNumber(value, locale, asTyped || value < 2 ? 3 : 2);
 }
 
 export const formatWeight = (kg: number, units: Units, locale: string) =>

@@ -12,8 +12,11 @@ import { createMemoryPhotos } from '../doubles/memoryPhotos';
 export const photoNames = (records: Partial<Records>): string[] =>
   Object.values(records).flatMap((list) => list.flatMap((record: any) => record.photoUri ?? []));
 
-/** Waits for the tidying that actions leave behind them in the queue. */
-export const settled = () => inTurn(async () => {});
+/** Waits for the tidying and the notifications that actions leave behind them. */
+export async function settled() {
+  await new Promise(jest.requireActual('timers').setImmediate);
+  await inTurn(async () => {});
+}
 
 /** Puts the store as it is before the app has loaded anything. */
 export function resetStore() {

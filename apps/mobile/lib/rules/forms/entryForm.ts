@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { WEIGHT_KG } from '../limits';
-import { ENTRY_TYPES, type Units } from '../../storedFormat';
+import { ENTRY_TYPES, type HealthEntry, type Units } from '../../storedFormat';
 import { formatWeightValue, fromKg, parseDecimal, toKg } from '../units';
-import { dateUpTo, optionalText, problem, requiredText } from './fields';
+import { dateUpTo, isDate, optionalText, problem, requiredText } from './fields';
 
 /** Rounded inwards, so that a limit is itself accepted when it is typed. */
 export const weightLimits = (units: Units) => ({
@@ -15,11 +15,13 @@ interface Context {
   today: string;
   units: Units;
   locale: string;
-  /** The weight of the entry that is being edited. */
-  savedKg?: number | null;
+  birthday?: string | null;
+  /** The entry that is being edited. */
+  saved?: HealthEntry;
 }
 
-export function entryForm({ today, units, locale, savedKg }: Context) {
+export function entryForm({ today, units, locale, birthday, saved }: Context) {
+  const savedKg = saved?.weightKg;
   function readKg(text: string) {
     // The field shows a rounded figure. Left alone, it must not round what is stored.
     if (savedKg && text === formatWeightValue(savedKg, units, locale)) return savedKg;
@@ -30,7 +32,10 @@ export function entryForm({ today, units, locale, savedKg }: Context) {
   return z
     .object({
       type: z.enum(ENTRY_TYPES),
-      date: dateUpTo(today),
+      date: dateUpTo(today, saved?.date).refine(
+        (date) => !birthday || !isDate(date) || date >= birthday || date === saved?.date,
+        problem('dateBeforeBirth'),
+      ),
       title: requiredText('title'),
       weight: z.string(),
       notes: optionalText('notes'),

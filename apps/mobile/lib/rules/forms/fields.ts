@@ -10,6 +10,8 @@ export type Problem =
   | 'dateMissing'
   | 'timeMissing'
   | 'dateInFuture'
+  | 'dateBeforeBirth'
+  | 'dateBeforeDose'
   | 'birthdayTooOld'
   | 'weightNotNumber'
   | 'weightOutOfRange'
@@ -24,10 +26,13 @@ export const problem = (message: Problem, field?: string) => ({
 /** Counts characters rather than UTF-16 units, and an accented letter once however it was typed. */
 const lengthOf = (text: string) => [...text.normalize('NFC')].length;
 
+/** Besides spaces and controls: joiners, direction marks, variation selectors and fillers. */
+const NOTHING_TO_SEE = /^[\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]*$/u;
+
 export const optionalText = (field: keyof typeof MAX_LENGTH) =>
   z
     .string()
-    .trim()
+    .overwrite((text) => (NOTHING_TO_SEE.test(text) ? '' : text.trim()))
     .refine((text) => lengthOf(text) <= MAX_LENGTH[field], problem(`${field}TooLong`));
 
 export const requiredText = (field: 'name' | 'title') =>
@@ -40,5 +45,6 @@ export const isDate = (text: string) => isoDate.safeParse(text).success && text 
 
 export const requiredDate = z.string().refine(isDate, problem('dateMissing'));
 
-export const dateUpTo = (today: string) =>
-  requiredDate.refine((date) => date <= today, problem('dateInFuture'));
+/** A `saved` date always stands: travelling west can put it in tomorrow. */
+export const dateUpTo = (today: string, saved?: string) =>
+  requiredDate.refine((date) => date <= today || date === saved, problem('dateInFuture'));

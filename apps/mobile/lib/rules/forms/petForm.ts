@@ -12,8 +12,10 @@ export const earliestBirthday = (today: string) => addMonths(today, -12 * MAX_AG
 export const breedWithin = (species: Species, breedId: string) =>
   getBreed(breedId)?.species === species ? breedId : '';
 
-export const petForm = (today: string) =>
-  z
+/** `savedBirthday` always stands, so that a pet that has since turned 30 can still be edited. */
+export function petForm(today: string, savedBirthday?: string | null) {
+  const unchecked = (date: string) => !date || date === savedBirthday;
+  return z
     .object({
       name: requiredText('name'),
       species: speciesSchema,
@@ -21,8 +23,11 @@ export const petForm = (today: string) =>
       birthday: z
         .string()
         .refine((date) => !date || isDate(date), problem('dateMissing'))
-        .refine((date) => date <= today, problem('dateInFuture'))
-        .refine((date) => !date || date >= earliestBirthday(today), problem('birthdayTooOld')),
+        .refine((date) => unchecked(date) || date <= today, problem('dateInFuture'))
+        .refine(
+          (date) => unchecked(date) || date >= earliestBirthday(today),
+          problem('birthdayTooOld'),
+        ),
       sex: z.enum(SEXES),
       neutered: z.enum(NEUTERED_ANSWERS),
       photoUri: z.string().nullable(),
@@ -33,6 +38,7 @@ export const petForm = (today: string) =>
       breedId: breedWithin(values.species, values.breedId) || null,
       birthday: values.birthday || null,
     }));
+}
 
 type PetValues = z.input<ReturnType<typeof petForm>>;
 export type PetFields = z.output<ReturnType<typeof petForm>>;

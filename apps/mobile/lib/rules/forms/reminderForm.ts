@@ -1,7 +1,5 @@
 import { z } from 'zod';
 
-import { dateParts, toClockTime, toInstant, toIsoDate } from '../dates';
-import { REPEAT_EVERY } from '../limits';
 import {
   clockTime,
   REMINDER_TYPES,
@@ -9,20 +7,30 @@ import {
   type HealthEntry,
   type Reminder,
 } from '../../storedFormat';
-import { problem, requiredDate, requiredText } from './fields';
+import { toInstant } from '../dates';
+import { REPEAT_EVERY } from '../limits';
+import { turnOf, turnOn } from '../turns';
+import { isDate, problem, requiredDate, requiredText } from './fields';
 
 const DEFAULT_TIME = '09:00';
 
 const isRepeatCount = (text: string) =>
   /^\d+$/.test(text) && Number(text) >= REPEAT_EVERY.min && Number(text) <= REPEAT_EVERY.max;
 
-/** `saved` is the reminder that is being edited. */
-export const reminderForm = (saved?: Reminder) =>
+/** What the edit leaves alone stays exactly as it was. */
+export function editedTurn(date: string, time: string, saved?: Reminder) {
+  const before = saved && turnOf(saved);
+  if (!saved || date !== before?.date) return turnOn(date, time);
+  return { ...turnOn(date, time, before.day), ...(time === before.time && { dueAt: saved.dueAt }) };
+}
+
+/** `saved` is the reminder that is being edited, and `dose` the entry that it is to follow. */
+export const reminderForm = (saved?: Reminder, dose?: HealthEntry) =>
   z
     .object({
       type: z.enum(REMINDER_TYPES),
       title: requiredText('title'),
-      date: requiredDate,
+      date: requiredDate.refine((date) => !dose || date >= dose.date, problem('dateBeforeDose')),
       time: z.string().refine((time) => clockTime.safeParse(time).success, problem('timeMissing')),
       repeatUnit: z.enum(REPEAT_UNITS),
       repeatEvery: z.string().trim(),
@@ -32,37 +40,48 @@ export const reminderForm = (saved?: Reminder) =>
       ({ repeatUnit, repeatEvery }) => repeatUnit === 'none' || isRepeatCount(repeatEvery),
       problem('repeatOutOfRange', 'repeatEvery'),
     )
-    .transform(({ date, time, repeatEvery, ...fields }) => {
-      const sameDate = saved !== undefined && date === toIsoDate(saved.dueAt);
-      const sameInstant = sameDate && time === toClockTime(saved.dueAt);
-      // A weekly or daily reminder has walked away from its first date. Made monthly, it means
-      // the date on show.
-      const keepsDay = sameDate && saved.repeatUnit === 'month';
-      return {
-        ...fields,
-        dueAt: sameInstant ? saved.dueAt : toInstant(date, time),
-        anchorDay: keepsDay ? saved.anchorDay : dateParts(date).day,
-        anchorTime: sameInstant ? saved.anchorTime : time,
-        repeatEvery: fields.repeatUnit === 'none' ? 1 : Number(repeatEvery),
-      };
-    });
+    .transform(({ date, time, repeatEvery, ...fields }) => ({
+      ...fields,
+      ...editedTurn(date, time, saved),
+      repeatEvery: fields.repeatUnit === 'none' ? 1 : Number(repeatEvery),
+    }));
 
-type ReminderValues = z.input<ReturnType<typeof reminderForm>>;
+export type ReminderValues = z.input<ReturnType<typeof reminderForm>>;
 export type ReminderFields = z.output<ReturnType<typeof reminderForm>>;
 
 /** A new reminder has no date: the app suggests no medical interval. */
-export const reminderValues = (reminder: Partial<Reminder>): ReminderValues => ({
-  type: reminder.type ?? 'vaccination',
-  title: reminder.title ?? '',
-  date: reminder.dueAt === undefined ? '' : toIsoDate(reminder.dueAt),
-  time: reminder.dueAt === undefined ? DEFAULT_TIME : toClockTime(reminder.dueAt),
-  repeatUnit: reminder.repeatUnit ?? 'none',
-  repeatEvery: String(reminder.repeatEvery ?? 1),
-  enabled: reminder.enabled ?? true,
+export const newReminderValues = (like: Pick<HealthEntry, 'type' | 'title'>): ReminderValues => ({
+  type: REMINDER_TYPES.find((known) => known === like.type) ?? 'other',
+  title: like.title,
+  date: '',
+  time: DEFAULT_TIME,
+  repeatUnit: 'none',
+  repeatEvery: '1',
+  enabled: true,
 });
 
-/** For Schedule next: a new reminder like the entry, or an existing one, waiting for its date. */
-export function valuesToFollow(entry: HealthEntry, existing?: Reminder): ReminderValues {
-  const type = REMINDER_TYPES.find((known) => known === entry.type);
-  return { ...reminderValues(existing ?? { type, title: entry.title }), date: '', enabled: true };
+export function reminderValues(reminder: Reminder): ReminderValues {
+  const { type, title, repeatUnit, repeatEvery, enabled } = reminder;
+  const { date, time } = turnOf(reminder);
+  return { type, title, date, time, repeatUnit, repeatEvery: String(repeatEvery), enabled };
+}
+
+/** For Schedule next: an existing reminder, waiting for its new date. */
+export const valuesToMove = (reminder: Reminder): ReminderValues => ({
+  ...reminderValues(reminder),
+  date: '',
+  enabled: true,
+});
+
+/** What a new date or time will do that the user may not expect. */
+export function surpriseIn(
+  { date, time, enabled }: Pick<ReminderValues, 'date' | 'time' | 'enabled'>,
+  saved: Reminder | undefined,
+  now: number,
+) {
+  const before = saved && turnOf(saved);
+  if (!isDate(date) || (date === before?.date && time === before.time)) return undefined;
+  if (!enabled) return 'stillOff';
+  if (toInstant(date, time) <= now) return 'passed';
+  return saved && !saved.enabled ? 'backOn' : undefined;
 }

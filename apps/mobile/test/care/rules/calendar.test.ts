@@ -4,8 +4,7 @@ import fc from 'fast-check';
 import { ageBandOn, ageOn } from '@/lib/rules/age';
 import { dailyTips } from '@/lib/rules/dailyTips';
 import * as dates from '@/lib/rules/dates';
-import { reminderForm, reminderValues } from '@/lib/rules/forms/reminderForm';
-import { afterDone, afterSnooze, entryForDone, nextDueAt } from '@/lib/rules/reminders';
+import { afterDone, entryForDone } from '@/lib/rules/turns';
 
 import { aPet, aReminder, at } from '../../support/records';
 
@@ -65,7 +64,7 @@ describe.each([
       fc.property(anyRepeating, lateness, (reminder, late) => {
         const { dueAt, repeatUnit, repeatEvery } = reminder;
         const now = dueAt + late;
-        const next = nextDueAt(reminder, now);
+        const next = afterDone(reminder, now).dueAt;
         expect(next).toBeGreaterThan(Math.max(now, dueAt));
         expect(toClockTime(next)).toBe(toClockTime(dueAt));
 
@@ -82,37 +81,6 @@ describe.each([
         ).toBe(0);
         const lastDay = new Date(to.getFullYear(), to.getMonth() + 1, 0).getDate();
         if (repeatUnit === 'month') expect(to.getDate()).toBe(Math.min(from.getDate(), lastDay));
-      }),
-    );
-  });
-
-  test('monthly from 31 January goes to 28 February, then 31 March, even after an edit', () => {
-    const january = aReminder({ dueAt: at('2027-01-31 09:00'), repeatUnit: 'month' });
-    const february = afterDone(january, january.dueAt);
-    expect(february.dueAt).toBe(at('2027-02-28 09:00'));
-
-    const edit = (change: object) => ({
-      ...february,
-      ...reminderForm(february).parse({ ...reminderValues(february), ...change }),
-    });
-    const now = february.dueAt;
-    expect(afterDone(edit({ title: 'New', time: '10:00' }), now).dueAt).toBe(
-      at('2027-03-31 10:00'),
-    );
-    expect(afterDone(edit({ date: '2027-02-27' }), now).dueAt).toBe(at('2027-03-27 09:00'));
-  });
-
-  test('a snooze over the month’s end neither shifts the day nor skips a month', () => {
-    const january = aReminder({ dueAt: at('2027-01-31 09:00'), repeatUnit: 'month' });
-    const snoozed = afterSnooze(january, january.dueAt);
-    expect(afterDone(snoozed, snoozed.dueAt).dueAt).toBe(at('2027-02-28 09:00'));
-  });
-
-  test('Snooze adds 24 hours, or counts them from now if that is still past', () => {
-    check(
-      fc.property(anyRepeating, fc.integer({ min: -5 * DAY_MS, max: 5 * DAY_MS }), (due, late) => {
-        const now = due.dueAt + late;
-        expect(afterSnooze(due, now).dueAt).toBe((late < DAY_MS ? due.dueAt : now) + DAY_MS);
       }),
     );
   });
@@ -179,37 +147,7 @@ describe('across a clock change', () => {
     ['2027-03-13 09:00', 23],
     ['2027-11-06 09:00', 25],
   ])('a daily reminder due %s stays at 09:00, %i hours later', (due, hours) => {
-    expect(nextDueAt(daily(due), at(due))).toBe(at(due) + hours * 3_600_000);
-  });
-
-  test('a time that is skipped falls an hour later on that date only, even after an edit', () => {
-    const skipped = afterDone(daily('2027-03-13 02:30'), at('2027-03-13 02:30'));
-    expect(skipped.dueAt).toBe(at('2027-03-14 03:30'));
-    const fields = reminderForm(skipped).parse({ ...reminderValues(skipped), title: 'New' });
-    expect(nextDueAt({ ...skipped, ...fields }, skipped.dueAt)).toBe(at('2027-03-15 02:30'));
-  });
-
-  test('after a late snooze, a daily reminder returns to its own time', () => {
-    const snoozed = afterSnooze(daily('2027-03-10 09:00'), at('2027-03-13 14:37'));
-    expect(nextDueAt(snoozed, snoozed.dueAt)).toBe(at('2027-03-15 09:00'));
-  });
-});
-
-describe.each([
-  ['Europe/Madrid', 'America/Los_Angeles', '08:00'],
-  ['America/Los_Angeles', 'Europe/Madrid', '20:00'],
-])('set in %s and done in %s, across midnight from %s', (home, away, time) => {
-  test.each([
-    ['day', '2027-01-15', '2027-01-16'],
-    ['week', '2027-01-15', '2027-01-22'],
-    ['month', '2027-01-15', '2027-02-15'],
-    ['month', '2027-02-01', '2027-03-01'],
-    ['month', '2027-01-31', '2027-02-28'],
-  ] as const)('a %s on from %s is %s', (repeatUnit, due, next) => {
-    setTimeZone(home);
-    const reminder = aReminder({ dueAt: toInstant(due, time), repeatUnit });
-    setTimeZone(away);
-    expect(nextDueAt(reminder, reminder.dueAt)).toBe(toInstant(next, time));
+    expect(afterDone(daily(due), at(due)).dueAt).toBe(at(due) + hours * 3_600_000);
   });
 });
 

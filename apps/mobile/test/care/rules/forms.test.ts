@@ -1,8 +1,13 @@
 import { entryForm } from '@/lib/rules/forms/entryForm';
 import { momentForm } from '@/lib/rules/forms/momentForm';
 import { petForm, petOriginParams, petValues } from '@/lib/rules/forms/petForm';
-import { reminderForm, reminderValues, valuesToFollow } from '@/lib/rules/forms/reminderForm';
-import { afterDone, matchingReminder } from '@/lib/rules/reminders';
+import {
+  newReminderValues,
+  reminderForm,
+  reminderValues,
+  valuesToMove,
+} from '@/lib/rules/forms/reminderForm';
+import { offersScheduleNext, remindersToMove } from '@/lib/rules/reminders';
 
 import { aMoment, anEntry, aPet, aReminder, at } from '../../support/records';
 
@@ -11,7 +16,10 @@ const monthly = aReminder({ dueAt: at('2027-03-31 09:00'), repeatUnit: 'month' }
 
 const FORMS = {
   pet: [petForm(today), petValues(aPet())],
-  entry: [entryForm({ today, units: 'kg', locale: 'en' }), { ...anEntry(), weight: '' }],
+  entry: [
+    entryForm({ today, units: 'kg', locale: 'en', birthday: '2024-03-01' }),
+    { ...anEntry(), weight: '' },
+  ],
   reminder: [reminderForm(), reminderValues(monthly)],
   moment: [momentForm(today), aMoment()],
 } as const;
@@ -22,6 +30,8 @@ const submit = (form: keyof typeof FORMS, change: object) =>
 test.each([
   ['pet', 'name', '', 'nameMissing'],
   ['pet', 'name', '   ', 'nameMissing'],
+  ['pet', 'name', '\u200b', 'nameMissing'],
+  ['pet', 'name', '\u200d \u2060\u00ad\u202e\ufe0f\u3164\u2800\u{e0041}\u0007', 'nameMissing'],
   ['pet', 'name', 'a'.repeat(41), 'nameTooLong'],
   ['pet', 'birthday', '2027-03-11', 'dateInFuture'],
   ['pet', 'birthday', '1997-03-09', 'birthdayTooOld'],
@@ -31,12 +41,15 @@ test.each([
   ['entry', 'title', 'a'.repeat(61), 'titleTooLong'],
   ['entry', 'date', '0020-01-01', 'dateMissing'],
   ['entry', 'date', '2027-03-11', 'dateInFuture'],
+  ['entry', 'date', '2024-02-29', 'dateBeforeBirth'],
+  ['reminder', 'title', '\u200b', 'titleMissing'],
   ['reminder', 'date', '', 'dateMissing'],
   ['reminder', 'time', '', 'timeMissing'],
   ['reminder', 'repeatEvery', '0', 'repeatOutOfRange'],
   ['reminder', 'repeatEvery', '366', 'repeatOutOfRange'],
   ['reminder', 'repeatEvery', '1.5', 'repeatOutOfRange'],
   ['moment', 'caption', 'a'.repeat(501), 'captionTooLong'],
+  ['moment', 'caption', '\u200b', 'momentEmpty'],
   ['moment', 'caption', ' ', 'momentEmpty'],
 ] as const)('%# the %s form refuses a bad %s', (form, field, value, message) => {
   expect(submit(form, { [field]: value }).error?.issues[0]).toMatchObject({
@@ -48,6 +61,7 @@ test.each([
 test.each([
   ['pet', { name: ` ${'🐕'.repeat(40)} ` }, { name: '🐕'.repeat(40) }],
   ['pet', { name: 'e\u0301'.repeat(40) }, {}],
+  ['pet', { name: '🐕‍🦺❤️' }, { name: '🐕‍🦺❤️' }],
   ['pet', { birthday: today }, { birthday: today }],
   ['pet', { birthday: '1997-03-10' }, { birthday: '1997-03-10' }],
   ['pet', { species: 'cat', breedId: 'beagle' }, { breedId: null }],
@@ -65,10 +79,12 @@ test('every error shows at once', () => {
   expect(error?.issues.map(({ path }) => path[0]).sort()).toEqual(['date', 'title', 'weight']);
 });
 
-test('a weekly reminder that is made monthly repeats on the date that it shows', () => {
-  const weekly = aReminder({ dueAt: at('2027-03-24 09:00'), anchorDay: 3, repeatUnit: 'week' });
-  const fields = reminderForm(weekly).parse({ ...reminderValues(weekly), repeatUnit: 'month' });
-  expect(afterDone({ ...weekly, ...fields }, weekly.dueAt).dueAt).toBe(at('2027-04-24 09:00'));
+test.each(['1990-01-01', '2027-03-11'])('a saved date of %s does not bar other edits', (date) => {
+  const saved = anEntry({ date });
+  const context = { today, units: 'kg', locale: 'en', birthday: '2024-03-01', saved } as const;
+  expect(petForm(today, date).parse(petValues(aPet({ birthday: date }))).birthday).toBe(date);
+  expect(entryForm(context).parse({ ...saved, weight: '' }).date).toBe(date);
+  expect(momentForm(today, date).parse(aMoment({ date })).date).toBe(date);
 });
 
 test('a link to the Pet Editor cannot name a path or another species’ breed', () => {
@@ -79,25 +95,51 @@ test('a link to the Pet Editor cannot name a path or another species’ breed', 
 });
 
 describe('Schedule next', () => {
-  const rabies = anEntry({ type: 'vaccination', title: 'Rabies' });
-  const booster = { ...monthly, type: 'vaccination' as const, title: 'rabies booster' };
+  const rabies = anEntry({ type: 'vaccination', title: 'Rabies vaccination' });
+  const jab = (title: string, fields = {}) =>
+    aReminder({ dueAt: monthly.dueAt, type: 'vaccination', title, ...fields });
 
   test('suggests no date, for a new reminder or a moved one', () => {
-    expect(valuesToFollow(rabies)).toMatchObject({ title: 'Rabies', date: '', repeatUnit: 'none' });
-    expect(valuesToFollow(rabies, { ...booster, enabled: false })).toMatchObject({
+    expect(newReminderValues(rabies)).toMatchObject({ title: rabies.title, date: '' });
+    expect(valuesToMove({ ...monthly, enabled: false })).toMatchObject({
       date: '',
       repeatUnit: 'month',
       enabled: true,
     });
   });
 
-  test('offers to move only the same pet’s reminder for the same thing', () => {
-    const others = [
-      { ...booster, petId: 'tom' },
-      { ...booster, title: 'Distemper' },
-      { ...booster, type: 'other' as const },
+  test('refuses a date before the dose', () => {
+    const on = (date: string) =>
+      reminderForm(undefined, rabies).safeParse({ ...newReminderValues(rabies), date });
+    expect(on('2024-02-29').error?.issues).toMatchObject([{ message: 'dateBeforeDose' }]);
+    expect(on(rabies.date).success).toBe(true);
+  });
+
+  test('offers every reminder of that pet and type: the same title, then those that are on', () => {
+    const reminders = [
+      jab('Leptospirosis', { dueAt: 1, enabled: false }),
+      jab('Rabies booster'),
+      jab('Vaccination', { dueAt: 2 }),
+      jab('rabies Vaccination', { enabled: false }),
+      jab(rabies.title, { petId: 'tom' }),
+      jab(rabies.title, { type: 'other' }),
     ];
-    expect(matchingReminder(rabies, others)).toBeUndefined();
-    expect(matchingReminder(rabies, [...others, booster])).toBe(booster);
+    const titleOf = ({ title }: { title: string }) => title;
+    expect(remindersToMove(rabies, reminders, titleOf).map(titleOf)).toEqual([
+      'rabies Vaccination',
+      'Vaccination',
+      'Rabies booster',
+      'Leptospirosis',
+    ]);
+  });
+
+  test.each([
+    [undefined, true],
+    [{ ...rabies, notes: 'Left shoulder' }, false],
+    [{ ...rabies, title: 'Rabeis' }, false],
+    [{ ...rabies, date: '2024-02-01' }, true],
+    [{ ...rabies, type: 'checkup' as const }, true],
+  ])('%# is offered only for a dose that is new, or has a new type or date', (before, offered) => {
+    expect(offersScheduleNext(rabies, before)).toBe(offered);
   });
 });

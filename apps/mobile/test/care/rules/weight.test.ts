@@ -51,6 +51,19 @@ test('pounds are stored as unrounded kilograms', () => {
   check(fc.property(anyKg, (kg) => void expect(toKg(fromKg(kg, 'lb'), 'lb')).toBeCloseTo(kg, 10)));
 });
 
+test('a weight reads as it was typed, to three decimals', () => {
+  expect([formatWeight(1.004, 'kg', 'en'), formatWeight(0.455, 'lb', 'en')]).toEqual([
+    '1.004 kg',
+    '1.003 lb',
+  ]);
+  check(
+    fc.property(fc.integer({ min: 230, max: 120_000 }), anyUnits, (thousandths, units) => {
+      const typed = String(thousandths / 1000);
+      expect(formatWeightValue(enter(typed, { units }) as number, units, 'en')).toBe(typed);
+    }),
+  );
+});
+
 test('an edit that leaves the weight alone keeps it exactly: 0.455 kg survives lb', () => {
   const property = fc.property(
     anyKg,
@@ -59,7 +72,7 @@ test('an edit that leaves the weight alone keeps it exactly: 0.455 kg survives l
     (savedKg, units, locale) => {
       const shown = formatWeightValue(savedKg, units, locale);
       expect(parseDecimal(shown)).toBeCloseTo(fromKg(savedKg, units), 1);
-      expect(enter(shown, { units, locale, savedKg })).toBe(savedKg);
+      expect(enter(shown, { units, locale, saved: aWeighing(today, savedKg) })).toBe(savedKg);
     },
   );
   fc.assert(property, {

@@ -44,13 +44,65 @@ test('acceptance check 8: a reminder due in 2 minutes notifies, and a tap opens 
   act(() => system.tap(shown));
   await wait(100);
   expect(screen).toHavePathname('/pet/rex');
+  expect(screen.getByRole('heading', { name: 'Vaccination' })).toBeOnTheScreen();
+  await press('Close');
   expect(screen.getByRole('heading', { name: 'Rex' })).toBeOnTheScreen();
+});
+
+describe('a tapped notification', () => {
+  const daily = aReminder({ dueAt: at('2027-03-10 11:00'), repeatUnit: 'day' });
+  const other = aReminder({ id: 'other', title: 'Bath', dueAt: at('2027-03-10 11:30') });
+  const tomorrow = `reminder@${at('2027-03-11 11:00')}`;
+  const alert = { ...notificationFor('rex'), identifier: `reminder@${daily.dueAt}` };
+
+  async function tap() {
+    act(() => system.tap(alert));
+    await wait(1000);
+  }
+
+  test.each([
+    ['Done', 1],
+    ['Snooze 1 day', 0],
+  ])('offers %s for its own reminder, from a cold start', async (answer, entries) => {
+    await install({ pets, reminders: [other, daily] });
+    system.tap(alert);
+    await launch();
+    await press(answer);
+    expect(screen).toHavePathname('/pet/rex');
+    expect(storeRecords().entries).toHaveLength(entries);
+    expect([...system.scheduled.keys()]).toEqual([tomorrow]);
+  });
+
+  test('opens the sheet on a profile that is already open, until its turn is dealt with', async () => {
+    await install({ pets, reminders: [daily] });
+    await launch('/pet/rex');
+    await tap();
+    await press('Close');
+    await tap();
+    await press('Done');
+    await tap();
+    expect(screen.queryByRole('button', { name: 'Done' })).toBeNull();
+  });
+
+  test('answered on top of its own editor is not taken back by Save', async () => {
+    await install({ pets, reminders: [daily] });
+    await launch('/pet/rex/reminder?recordId=reminder');
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Half a tablet');
+    await tap();
+    await press('Done');
+    await press('Back');
+    await press('Save');
+    expect(storeRecords().reminders).toMatchObject([
+      { title: 'Half a tablet', notificationId: tomorrow },
+    ]);
+  });
 });
 
 test('a reminder that was done and is given a new date is switched on again', async () => {
   await install({ pets, reminders: [{ ...reminders[0], enabled: false, lastDoneAt: NOW }] });
   await launch('/pet/rex/reminder?recordId=reminder');
   await turnWheel('Due date', at('2027-06-01 12:00'));
+  expect(screen.getByText(/Saving switches it back on/)).toBeOnTheScreen();
   await press('Save');
   expect([...system.scheduled.keys()]).toEqual([`reminder@${at('2027-06-01 18:00')}`]);
 });
@@ -70,7 +122,7 @@ test('a tap for a deleted pet says so, and goes nowhere', async () => {
   system.tap(notificationFor('gone'));
   await launch();
   expect(screen).toHavePathname('/');
-  expect(screen.getByText('This pet is no longer here')).toBeOnTheScreen();
+  expect(screen.getByText('This pet’s profile no longer exists')).toBeOnTheScreen();
 });
 
 test('Done dismisses a notification that is showing', async () => {

@@ -1,12 +1,14 @@
+import { i18n } from '@/lib/i18n';
 import { DAY_MS } from '@/lib/rules/dates';
-import { dueSoon } from '@/lib/rules/reminders';
+import { dueWithin } from '@/lib/rules/reminders';
+import { saveEntry } from '@/store/entries';
 import { eraseAllData } from '@/store/eraseAll';
 import { rescheduleNotifications, useNotificationState } from '@/store/notifications';
-import { savePet } from '@/store/pets';
+import { deletePet, savePet } from '@/store/pets';
 import * as actions from '@/store/reminders';
 
-import { createDevice, launchWith, storeRecords } from '../../support/device';
-import { aPet, aReminder, at } from '../../support/records';
+import { createDevice, launchWith, settled, storeRecords } from '../../support/device';
+import { anEntry, aPet, aReminder, at } from '../../support/records';
 
 const NOW = at('2027-01-10 12:00');
 const DUE = at('2027-01-10 18:00');
@@ -21,6 +23,7 @@ beforeEach(() => setClock(NOW));
 test('a saved reminder has one notification, whose id it holds', async () => {
   const { notifier } = await launchWith({ pets });
   await actions.saveReminder(once);
+  await settled();
   const id = `reminder@${DUE}`;
   expect([...notifier.alerts.values()]).toEqual([
     { id, petId: 'rex', petName: 'Rex', title: once.title, dueAt: DUE },
@@ -39,6 +42,7 @@ test.each([
   const { notifier } = await launchWith({ pets, reminders: [monthly] });
   notifier.calls.length = 0;
   await act();
+  await settled();
   expect(notifier.calls).toEqual([
     `cancel reminder@${DUE}`,
     ...(next ? [`schedule reminder@${next}`] : []),
@@ -49,6 +53,7 @@ test.each([
 test('Done logs one entry and switches a one-off reminder off', async () => {
   await launchWith({ pets, reminders: [once] });
   await actions.completeReminder(once);
+  await settled();
   expect(stored()).toMatchObject({ enabled: false, dueAt: DUE, lastDoneAt: NOW });
   expect(storeRecords().entries).toMatchObject([
     { petId: 'rex', type: once.type, title: once.title, date: '2027-01-10' },
@@ -63,8 +68,81 @@ test('a double tap counts once, and the next occurrence counts again', async () 
 
   setClock(stored().dueAt);
   await actions.completeReminder(stored());
+  await settled();
   expect(storeRecords().entries.map(({ date }) => date)).toEqual(['2027-01-10', '2027-02-10']);
 });
+
+describe('Undo', () => {
+  test.each([once, monthly, { ...once, type: 'neuter' as const }])(
+    '%# takes back all that Done did',
+    async (reminder) => {
+      const { notifier } = await launchWith({
+        pets: [aPet({ neutered: 'no', updatedAt: NOW })],
+        reminders: [reminder],
+      });
+      const before = storeRecords();
+      const undo = await actions.completeReminder(reminder);
+      await settled();
+      await undo!();
+      await settled();
+      expect(storeRecords()).toEqual(before);
+      expect([...notifier.alerts.keys()]).toEqual([`reminder@${DUE}`]);
+    },
+  );
+
+  test.each([
+    ['edited', () => actions.saveReminder({ ...stored(), title: 'New' })],
+    ['deleted', () => actions.deleteReminder(monthly.id)],
+    ['deleted with its pet', () => deletePet('rex')],
+  ])('removes the entry, but leaves a reminder that has been %s', async (_, meanwhile) => {
+    await launchWith({ pets, reminders: [monthly] });
+    const undo = await actions.completeReminder(monthly);
+    await meanwhile();
+    await settled();
+    const { reminders } = storeRecords();
+    await undo!();
+    expect(storeRecords()).toMatchObject({ reminders, entries: [] });
+  });
+});
+
+test.each([
+  ['logging a neutering', () => saveEntry(anEntry({ type: 'neuter' })), 'yes'],
+  ['Done on one', () => actions.completeReminder(once), 'yes'],
+  ['snoozing one', () => actions.snoozeReminder(once), 'no'],
+  ['logging a check-up', () => saveEntry(anEntry()), 'no'],
+])('after %s, the profile says whether the pet is neutered', async (_, act, neutered) => {
+  await launchWith({ pets: [aPet({ neutered: 'no' })], reminders: [{ ...once, type: 'neuter' }] });
+  await act();
+  expect(storeRecords().pets).toMatchObject([{ neutered }]);
+});
+
+test('a title that the app filled in alerts in the current language, and the user’s as typed', async () => {
+  const reminders = [{ ...once, id: 'filled', title: 'Deworming' }, once];
+  const { notifier } = await launchWith({ pets, reminders });
+  await i18n.changeLanguage('es');
+  await rescheduleNotifications();
+  await i18n.changeLanguage('en');
+  expect([...notifier.alerts.values()]).toMatchObject([
+    { title: 'Desparasitación' },
+    { title: 'Worming tablet' },
+  ]);
+});
+
+test.each(['permissionStatus', 'list', 'schedule'] as const)(
+  'while the system hangs in %s, saves finish, a banner follows, and Retry recovers',
+  async (call) => {
+    const { notifier } = await launchWith({ pets });
+    jest.useFakeTimers({ now: NOW });
+    jest.spyOn(notifier, call).mockReturnValueOnce(new Promise<never>(() => {}));
+    await actions.saveReminder(once);
+    await jest.advanceTimersByTimeAsync(15_000);
+    expect([notifier.alerts.size, useNotificationState.getState().failed]).toEqual([0, true]);
+
+    await rescheduleNotifications();
+    expect([notifier.alerts.size, useNotificationState.getState().failed]).toEqual([1, false]);
+    jest.useRealTimers();
+  },
+);
 
 test('the soonest 60 are scheduled, and topped up after an edit and as time passes', async () => {
   const reminders = Array.from({ length: 70 }, (_, day) =>
@@ -77,18 +155,21 @@ test('the soonest 60 are scheduled, and topped up after an edit and as time pass
   expect(ahead()).toEqual(days(0));
 
   await actions.deleteReminder('r0');
+  await settled();
   expect(ahead()).toEqual(days(1));
   setClock(NOW + 3 * DAY_MS);
   await rescheduleNotifications();
   expect(ahead()).toEqual(days(3));
 
   await actions.saveReminder(aReminder({ id: 'sooner', dueAt: Date.now() + 60_000 }));
+  await settled();
   expect(ahead()).toHaveLength(60);
 });
 
 test.each([-DAY_MS, 4000])('a reminder due in %i ms is saved, but not scheduled', async (lead) => {
   const { notifier } = await launchWith({ pets });
   await actions.saveReminder({ ...once, dueAt: NOW + lead });
+  await settled();
   expect(stored().notificationId).toBeNull();
   expect(notifier.calls).toEqual([]);
 });
@@ -99,6 +180,7 @@ test('a notification that is due stays until its reminder is dealt with', async 
   await device.launch();
   expect(device.notifier.alerts.size).toBe(1);
   await actions.completeReminder(once);
+  await settled();
   expect(device.notifier.alerts.size).toBe(0);
 });
 
@@ -113,6 +195,7 @@ test('launch schedules afresh what is still listed, and cancels strays', async (
 test('renaming the pet rewords its notification', async () => {
   const { notifier } = await launchWith({ pets, reminders: [once] });
   await savePet(aPet({ name: 'Max' }));
+  await settled();
   expect([...notifier.alerts.values()]).toMatchObject([{ petName: 'Max' }]);
 });
 
@@ -123,7 +206,9 @@ test('permission is asked with the first reminder, and a refusal loses nothing',
   expect(notifier.calls).toEqual([]);
 
   await actions.saveReminder(once);
+  await settled();
   await actions.saveReminder(once);
+  await settled();
   expect(notifier.calls).toEqual(['ask']);
   expect(stored()).toEqual(once);
 
@@ -141,17 +226,17 @@ test('if the system refuses one notification, the rest are set and the failure i
   expect([device.notifier.alerts.size, useNotificationState.getState().failed]).toEqual([2, false]);
 });
 
-test('Today lists what is on and due within 7 days, however overdue, soonest first', () => {
+test('Today lists what is on and due by the end of the seventh day, however overdue, soonest first', () => {
   const due = (id: string, days: number, fields = {}) =>
     aReminder({ id, dueAt: NOW + days * DAY_MS, ...fields });
   const reminders = [
-    due('week', 7),
-    due('later', 7.001),
+    due('week', 7.499),
+    due('later', 7.5),
     due('ancient', -900),
     due('off', 1, { enabled: false }),
     due('petless', 1, { petId: 'gone' }),
   ];
-  expect(dueSoon(reminders, pets, NOW).map(({ reminder }) => reminder.id)).toEqual([
+  expect(dueWithin(7, reminders, pets, NOW).map(({ reminder }) => reminder.id)).toEqual([
     'ancient',
     'week',
   ]);

@@ -9,11 +9,12 @@ import { isOverdue, type PetReminder } from '@/lib/rules/reminders';
 
 interface DueReminderRowProps extends PetReminder {
   now: number;
+  namesPet?: boolean;
   onOpen: (due: PetReminder) => void;
 }
 
 export const DueReminderRow = memo(function DueReminderRow(props: DueReminderRowProps) {
-  const { reminder, pet, now, onOpen } = props;
+  const { reminder, pet, now, namesPet, onOpen } = props;
   const styles = useStyles();
   const text = useCareText();
   const overdue = isOverdue(reminder, now);
@@ -22,7 +23,7 @@ export const DueReminderRow = memo(function DueReminderRow(props: DueReminderRow
       <Row
         testID="due-reminder"
         icon={TYPE_ICONS[reminder.type]}
-        title={dotted(pet.name, reminder.title)}
+        title={dotted(namesPet && pet.name, text.title(reminder))}
         subtitle={text.due(reminder, now)}
         subtitleColor={overdue ? 'danger' : 'quiet'}
         onPress={() => onOpen({ reminder, pet })}
