@@ -11,8 +11,11 @@ export function createBreedIndex(list: readonly Breed[], spanish: Record<string,
   const breeds = [...list].sort((a, b) => (a.id < b.id ? -1 : 1));
   const byId = new Map(breeds.map((breed) => [breed.id, breed]));
 
-  const breedText = (article: Article, language: string) =>
-    languageOf(language) === 'es' ? spanish[article.id]! : article;
+  function breedText(article: Article, language: string) {
+    const text = languageOf(language) === 'es' ? spanish[article.id] : article;
+    if (!text) throw new Error(`The catalogue has no Spanish for "${article.id}".`);
+    return text;
+  }
 
   const byName = lazy(() => {
     const index = { cat: new Map<string, Breed>(), dog: new Map<string, Breed>() };

@@ -18,7 +18,7 @@ export function BreedRow({ article }: { article: Article }) {
       title={useBreedText()(article).name}
       subtitle={useBreedKind(article)}
       leading={
-        <BreedPortrait breedId={article.id} species={article.species} size={largeText ? 40 : 56} />
+        !largeText && <BreedPortrait breedId={article.id} species={article.species} size={56} />
       }
       onPress={() => openBreed(article)}
       style={styles.row}

@@ -69,6 +69,8 @@ export function createTextIndex(articles: readonly Article[], breedText: Catalog
     };
     // A name may be typed in pieces, as "rott weiler".
     const asOneWord: Query[] = words.length > 1 ? [wordQuery(words.join(''), fields)] : [];
-    return index.search(anyOf(everyWord, ...asOneWord)).map(({ id }) => articles[id as number]!);
+    return index
+      .search(anyOf(everyWord, ...asOneWord))
+      .flatMap(({ id }) => articles[id as number] ?? []);
   };
 }
