@@ -34,3 +34,16 @@ export async function pastResults(count: number, photoCount = count) {
   );
   return { records: { identifications }, photos };
 }
+
+/** Playwright does not report the files in a request, so this reads each form as it is sent. */
+export const recordUploads = (page: Page) =>
+  page.addInitScript(() => {
+    const send = window.fetch;
+    window.fetch = (url, request) => {
+      if (request?.body instanceof FormData) (window as any).sent = request.body.get('photo');
+      return send(url, request);
+    };
+  });
+
+export const lastUpload = async (page: Page) =>
+  Buffer.from(await page.evaluate(async () => [...(await (window as any).sent.bytes())]));

@@ -40,14 +40,44 @@ test('rows show photo, breed and date, and reopening makes no duplicate', async 
   expect(await storedRecords(page, 'identifications')).toHaveLength(3);
 });
 
-test('a swipe deletes, and Undo brings the last one back with its photo', async ({ page }) => {
+test('Undo brings back every row that was swiped while it showed, with its photo', async ({
+  page,
+}) => {
+  await page.clock.install();
   await openApp(page, '/history', await pastResults(3));
   await swipeAway(page, /Beagle/);
+  await expect(page.getByText('Deleted from History')).toBeVisible();
+  await page.clock.fastForward(9000);
+  await expect(button(page, 'Undo')).toHaveCount(0);
+
   await swipeAway(page, /Pug/);
+  await swipeAway(page, /Boxer/);
+  await expect(page.getByText('2 results deleted')).toBeVisible();
   await button(page, 'Undo').click();
 
   await expect(rows(page)).toContainText([/Pug/, /Boxer/]);
   await expect.poll(() => storedPhotos(page)).toEqual(['result-1.jpg', 'result-2.jpg']);
+});
+
+test('only a match is titled with a breed, which is named in the user’s language', async ({
+  page,
+}) => {
+  const start = await pastResults(3);
+  const [match, mix, unsure] = start.records.identifications;
+  match.candidates = [
+    { breedId: 'german-shepherd-dog', name: 'German Shepherd Dog', confidence: 0.9 },
+  ];
+  mix.candidates = [{ breedId: null, name: 'Mixed Breed', confidence: 0.7 }, ...mix.candidates];
+  unsure.candidates[0].confidence = 0.27;
+
+  await openApp(page, '/history', start);
+  await expect(page.getByRole('link')).toHaveText([
+    /^German Shepherd/,
+    /^Probably a mix/,
+    /^Not sure.*Boxer, 27%/,
+  ]);
+  await openApp(page, '/history', { ...start, settings: { language: 'es' } });
+  await expect(page.getByRole('link').first()).toHaveText(/^Pastor alemán/);
 });
 
 test('Undo does not follow to Result, where it would cover the disclaimer', async ({ page }) => {

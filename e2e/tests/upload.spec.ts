@@ -3,26 +3,20 @@ import { expect, test, type Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import { openApp, storedPhotos } from '../support/app';
+import { lastUpload, recordUploads } from '../support/identify';
 import { FORMATS_DIR, pickPhoto, plainJpeg } from '../support/photos';
 import { interceptUploads } from '../support/replies';
 
 /** The bytes that the app sends for this photo. */
 async function uploadOf(page: Page, photo: string | Buffer) {
   await interceptUploads(page, (route) => route.abort());
-  // Playwright does not report the files in a request, so read the form as it is sent.
-  await page.addInitScript(() => {
-    const send = window.fetch;
-    window.fetch = (url, request) => {
-      if (request?.body instanceof FormData) (window as any).sent = request.body.get('photo');
-      return send(url, request);
-    };
-  });
+  await recordUploads(page);
   await openApp(page, '/identify');
   await pickPhoto(page, photo);
   await expect(page.getByText('Identification needs a connection')).toBeVisible({
     timeout: 60_000,
   });
-  return Buffer.from(await page.evaluate(async () => [...(await (window as any).sent.bytes())]));
+  return lastUpload(page);
 }
 
 for (const [name, width, height, sent] of [
@@ -36,13 +30,45 @@ for (const [name, width, height, sent] of [
   });
 }
 
-test('an unreadable file gets its own message, and nothing is kept', async ({ page }) => {
-  await openApp(page, '/identify');
-  await pickPhoto(page, Buffer.from('not a photo'));
-  await expect(page.getByRole('alert')).toContainText('could not be read as a photo');
-  await expect(page.getByText('needs a connection')).toHaveCount(0);
-  expect(await storedPhotos(page)).toEqual([]);
-});
+/** Noise, so that every row takes the same share of the file. */
+const noisyJpeg = () =>
+  sharp({
+    create: {
+      width: 640,
+      height: 480,
+      channels: 3,
+      noise: { type: 'gaussian', mean: 90, sigma: 30 },
+      background: 'black',
+    },
+  })
+    .jpeg()
+    .toBuffer();
+
+const cutTo = (file: Buffer, share: number) => file.subarray(0, Math.round(file.length * share));
+
+for (const [lack, cut] of [
+  ['its end marker', (file) => file.subarray(0, -2)],
+  ['its last 2%', (file) => cutTo(file, 0.98)],
+] as [string, (file: Buffer) => Buffer][]) {
+  test(`a JPEG without ${lack} is sent`, async ({ page }) => {
+    const upload = sharp(await uploadOf(page, cut(await noisyJpeg())));
+    expect(await upload.metadata()).toMatchObject({ width: 640, height: 480 });
+    expect((await upload.stats()).channels[0].mean).toBeLessThan(105);
+  });
+}
+
+for (const [name, file] of [
+  ['a file that is no photo', async () => Buffer.from('not a photo')],
+  ['a JPEG that is mostly missing', async () => cutTo(await noisyJpeg(), 0.4)],
+] as const) {
+  test(`${name} gets its own message, and nothing is kept`, async ({ page }) => {
+    await openApp(page, '/identify');
+    await pickPhoto(page, await file());
+    await expect(page.getByRole('alert')).toContainText('could not be read as a photo');
+    await expect(page.getByText('needs a connection')).toHaveCount(0);
+    expect(await storedPhotos(page)).toEqual([]);
+  });
+}
 
 test.describe('real files', () => {
   test.skip(!FORMATS_DIR, 'Set FORMATS_DIR to the sample files.');

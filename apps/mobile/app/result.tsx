@@ -17,7 +17,7 @@ export default function ResultScreen() {
   if (record)
     return <ResultView key={record.photoUri} record={record} reopened={from === 'history'} />;
   return (
-    <Screen back title={t('result.title')} footer={<Disclaimer pinned />}>
+    <Screen back title={t('result.title')} footer={<Disclaimer aboutPhoto pinned />}>
       <EmptyState
         art="photos"
         title={t('result.gone')}

@@ -23,6 +23,7 @@ export interface FreshResult {
   /** The whole photo, which Zoom frames however often the answer is replaced. */
   photo: string;
   releasePhoto: () => void;
+  saveFailed: boolean;
   opened: boolean;
 }
 
@@ -60,11 +61,14 @@ export async function identifyPhoto(photo: string, controller: AbortController) 
   const record: Identification = { ...answer, id: newId(), createdAt: Date.now(), petId: null };
   keepUnsaved(record);
   if (record.species === 'none') await bestEffort(discardPendingPhoto());
-  else await saveIdentification(record).catch(showSaveFailure);
+  const saveFailed = await saveIdentification(record).then(
+    () => false,
+    () => true,
+  );
 
   closeFreshResult();
   useIdentifyFlow.setState({
-    fresh: { id: record.id, photo, releasePhoto: holdPhoto(photo), opened: false },
+    fresh: { id: record.id, photo, releasePhoto: holdPhoto(photo), saveFailed, opened: false },
   });
   return answer;
 }

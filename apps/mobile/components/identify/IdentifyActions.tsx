@@ -6,27 +6,25 @@ import { useRoom } from '@/hooks/layout/useRoom';
 import { themedStyles } from '@/hooks/layout/useTheme';
 import type { PhotoSource } from '@/lib/photoPicker';
 
-import { FailureNotice } from './FailureNotice';
-
 interface IdentifyActionsProps {
   hasPhoto: boolean;
-  error: Error | null;
+  failed: boolean;
   onSend: () => void;
   onPick: (source: PhotoSource) => void;
 }
 
-export function IdentifyActions({ hasPhoto, error, onSend, onPick }: IdentifyActionsProps) {
+export function IdentifyActions({ hasPhoto, failed, onSend, onPick }: IdentifyActionsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const sideBySide = !useRoom().largeText && hasPhoto;
-  const icons = !useRoom().narrow || !sideBySide;
+  const { largeText, narrow } = useRoom();
+  const sideBySide = hasPhoto && !largeText;
+  const icons = !narrow || !sideBySide;
   return (
     <>
-      {error && <FailureNotice error={error} />}
       {hasPhoto && (
         <Button
-          label={error ? t('common.retry') : t('identify.send')}
-          icon={error ? 'refresh' : 'scan'}
+          label={failed ? t('common.retry') : t('identify.send')}
+          icon={failed ? 'refresh' : 'scan'}
           onPress={onSend}
         />
       )}

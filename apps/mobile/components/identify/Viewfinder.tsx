@@ -1,45 +1,29 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { Art } from '@/components/ui/Art';
 import { IconButton } from '@/components/ui/IconButton';
 import { PhotoBackdrop, WholePhoto } from '@/components/ui/WholePhoto';
-import { useRoom } from '@/hooks/layout/useRoom';
 import { themedStyles } from '@/hooks/layout/useTheme';
+
+import { Invitation } from './Invitation';
 
 interface ViewfinderProps {
   photoUri: string | undefined;
   /** Nothing is chosen or on its way, so the frame invites a photo. */
   empty: boolean;
-  /** A message below needs the room. */
-  compact: boolean;
   onDiscard?: () => void;
 }
 
 const CORNERS = ['topLeft', 'topRight', 'bottomLeft', 'bottomRight'] as const;
 
-export function Viewfinder({ photoUri, empty, compact, onDiscard }: ViewfinderProps) {
+export function Viewfinder({ photoUri, empty, onDiscard }: ViewfinderProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { short } = useRoom();
   return (
     <View style={styles.frame}>
       <PhotoBackdrop uri={photoUri} />
       {empty ? (
-        <View style={styles.invitation}>
-          <Art name="pair" size={short ? 76 : 150} />
-          {!(short && compact) && (
-            <>
-              <AppText role="heading" aria-level={2} variant="section" centered>
-                {t('identify.question')}
-              </AppText>
-              <AppText color="quiet" centered>
-                {t('identify.hint')}
-              </AppText>
-            </>
-          )}
-        </View>
+        <Invitation />
       ) : (
         <WholePhoto
           uri={photoUri}
@@ -61,15 +45,13 @@ export function Viewfinder({ photoUri, empty, compact, onDiscard }: ViewfinderPr
 const useStyles = themedStyles(({ colors, radius, space }) => ({
   frame: {
     flexGrow: 1,
-    minHeight: 120,
-    justifyContent: 'center',
+    minHeight: 96,
     overflow: 'hidden',
     borderRadius: radius.sheet,
     borderWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
-  invitation: { alignItems: 'center', gap: space.xs, padding: space.xl },
   discard: { position: 'absolute', top: space.md, right: space.md },
   corner: {
     position: 'absolute',

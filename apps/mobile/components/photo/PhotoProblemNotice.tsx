@@ -1,8 +1,8 @@
-import * as Linking from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
+import { openSettingsAction } from '@/lib/openSettings';
 import type { PhotoProblem } from '@/lib/photoPicker';
 
 interface PhotoProblemNoticeProps {
@@ -16,16 +16,12 @@ export function PhotoProblemNotice({ problem, note }: PhotoProblemNoticeProps) {
   if (!problem) return null;
   // A web page cannot open the browser's settings.
   const inSettings = problem.endsWith('Denied') && Platform.OS !== 'web';
-  const openSettings = {
-    label: t('common.openSettings'),
-    onPress: () => void Linking.openSettings(),
-  };
   return (
     <Notice
       tone="danger"
       title={t(`photo.${problem}.title`)}
       message={[t(`photo.${problem}.message`), note].filter(Boolean).join(' ')}
-      action={inSettings ? openSettings : undefined}
+      action={inSettings ? openSettingsAction() : undefined}
     />
   );
 }

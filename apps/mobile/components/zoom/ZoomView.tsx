@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Analysing } from '@/components/identify/Analysing';
 import { FailureNotice } from '@/components/identify/FailureNotice';
+import { WithNotice } from '@/components/identify/WithNotice';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -18,30 +19,31 @@ export function ZoomView({ result }: { result: FreshResult }) {
   const { largeText } = useRoom();
   const { region, setRegion, progress, error, foundNothing, send, cancel } = useZoom(result);
   const frame = { region, onChange: setRegion, disabled: progress !== undefined };
+  const nothingFound = (
+    <Notice
+      tone="danger"
+      title={t('identify.zoom.nothing.title')}
+      message={t('identify.zoom.nothing.message')}
+    />
+  );
 
   return (
     <Screen back title={t(largeText ? 'identify.zoom.short' : 'identify.zoom.open')}>
-      {error && <FailureNotice error={error} />}
-      {foundNothing && (
-        <Notice
-          tone="danger"
-          title={t('identify.zoom.nothing.title')}
-          message={t('identify.zoom.nothing.message')}
-        />
-      )}
-      <FramedPhoto photo={result.photo} {...frame} />
-      {progress ? (
-        <Analysing progress={progress} onCancel={cancel} />
-      ) : (
-        <>
-          <FrameButtons {...frame} />
-          <Button
-            label={error ? t('common.retry') : t('identify.zoom.send')}
-            icon={error ? 'refresh' : 'scan'}
-            onPress={send}
-          />
-        </>
-      )}
+      <WithNotice notice={error ? <FailureNotice error={error} /> : foundNothing && nothingFound}>
+        <FramedPhoto photo={result.photo} {...frame} />
+        {progress ? (
+          <Analysing progress={progress} onCancel={cancel} />
+        ) : (
+          <>
+            <FrameButtons {...frame} />
+            <Button
+              label={error ? t('common.retry') : t('identify.zoom.send')}
+              icon={error ? 'refresh' : 'scan'}
+              onPress={send}
+            />
+          </>
+        )}
+      </WithNotice>
       <AppText variant="caption" color="quiet" centered>
         {t('identify.zoom.hint')}
       </AppText>

@@ -64,9 +64,11 @@ export function useIdentify() {
 function showFreshResult() {
   const { fresh } = useIdentifyFlow.getState();
   if (!fresh || fresh.opened) return;
+  hideToast();
   // It may have been deleted from History meanwhile.
-  if (findResult(fresh.id)) router.push({ pathname: '/result', params: { id: fresh.id } });
-  else closeFreshResult();
+  if (!findResult(fresh.id)) return closeFreshResult();
+  router.push({ pathname: '/result', params: { id: fresh.id } });
+  if (fresh.saveFailed) showSaveFailure();
 }
 
 function announce(answer: string) {

@@ -1,8 +1,8 @@
 import { fittedSize, JPEG_QUALITY, type Size } from '@/lib/rules/photoSize';
 import { pixelsOf, type Region } from '@/lib/rules/region';
 
-/** How much of its picture a file that was cut short may lack. */
-const MOST_MISSING = 0.1;
+/** How much of its picture a file that was cut short may lack. The server allows the same. */
+const MOST_MISSING = 0.2;
 const SAMPLE = { width: 64, height: 64 };
 
 function canvasOf({ width, height }: Size) {
