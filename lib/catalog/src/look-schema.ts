@@ -49,6 +49,7 @@ export const markingSchema = z.enum([
   'headHair',
   'ears',
   'earFur',
+  'mane',
   'bib',
   'saddle',
   'body',

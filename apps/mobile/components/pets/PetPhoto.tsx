@@ -1,22 +1,19 @@
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { ImageStyle, StyleProp } from 'react-native';
 
-import { Photo } from '@/components/ui/Photo';
-import { useStoredPhoto } from '@/hooks/photo/useStoredPhoto';
+import { Thumbnail } from '@/components/photo/Thumbnail';
 import type { Pet } from '@/lib/storedFormat';
 
-interface PetPhotoProps {
+export function PetPhoto({
+  pet,
+  style,
+}: {
   pet: Pet;
-  /** The size of the drawing that stands in for a missing photo. */
   artSize: number;
-  style: StyleProp<ViewStyle>;
-}
-
-export function PetPhoto({ pet, artSize, style }: PetPhotoProps) {
-  const uri = useStoredPhoto(pet.photoUri);
-  return <Photo uri={uri} fallback={pet.species} fallbackSize={artSize} style={style} />;
+  style: StyleProp<ImageStyle>;
+}) {
+  return <Thumbnail of={pet} style={style} />;
 }
 
 export function PetAvatar({ pet, size }: { pet: Pet; size: number }) {
-  const round = { width: size, height: size, borderRadius: size / 2 };
-  return <PetPhoto pet={pet} artSize={size * 0.72} style={round} />;
+  return <Thumbnail of={pet} size={size} round />;
 }

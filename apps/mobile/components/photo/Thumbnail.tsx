@@ -1,23 +1,40 @@
-import type { ArtName } from '@/components/ui/Art';
+import type { ImageStyle, StyleProp } from 'react-native';
+
+import { BreedPortrait } from '@/components/portrait/BreedPortrait';
 import { Photo } from '@/components/ui/Photo';
-import { useStoredPhoto } from '@/hooks/photo/useStoredPhoto';
 import { useTheme } from '@/hooks/layout/useTheme';
+import { useStoredPhoto } from '@/hooks/photo/useStoredPhoto';
+import type { Pet } from '@/lib/storedFormat';
+
+const ART_SIZE = 96;
 
 interface ThumbnailProps {
-  /** A stored photo's name. */
+  /** A pet, or any other record that holds a stored photo's name. */
   name?: string | null;
-  fallback?: ArtName;
-  size: number;
+  fallback?: Pet['species'];
+  of?: Pick<Pet, 'photoUri'> & Partial<Pick<Pet, 'species' | 'breedId'>>;
+  /** The side of a square. Without it, `style` gives the frame. */
+  size?: number;
+  round?: boolean;
+  style?: StyleProp<ImageStyle>;
 }
 
-export function Thumbnail({ name, fallback, size }: ThumbnailProps) {
+/** A record's photo. A pet that has none shows its breed's portrait. */
+export function Thumbnail({
+  name = null,
+  fallback,
+  of: { photoUri, species, breedId } = { photoUri: name, species: fallback },
+  size,
+  round,
+  style,
+}: ThumbnailProps) {
   const { radius } = useTheme();
+  const uri = useStoredPhoto(photoUri);
+  const borderRadius = round ? radius.pill : radius.tile;
+  const frame = [size !== undefined && { width: size, height: size, borderRadius }, style];
+  if (!photoUri && species)
+    return <BreedPortrait breedId={breedId} species={species} style={frame} />;
   return (
-    <Photo
-      uri={useStoredPhoto(name)}
-      fallback={fallback}
-      fallbackSize={size * 0.8}
-      style={{ width: size, height: size, borderRadius: radius.tile }}
-    />
+    <Photo uri={uri} fallback={species} fallbackSize={size ? size * 0.8 : ART_SIZE} style={frame} />
   );
 }

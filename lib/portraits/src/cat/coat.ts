@@ -1,0 +1,105 @@
+import { isDark, lighter, lightOn, shadowOn } from '../drawing/colour';
+import { stroke } from '../drawing/curves';
+import { direction, mirrored, oval, pair, whole, type Line, type Point } from '../drawing/geometry';
+import { furry, isSleek, paintGrain } from '../parts/fur';
+import { has } from '../sitter';
+import type { Cat } from './types';
+
+// Right halves, or right-hand twins, on the standard face.
+const POINTS = '0 -20, 10 -15, 24 -11, 30 2, 25 18, 15 32, 0 38';
+const CAP = '0 -45, 30 -40, 28 -20, 14 -13, 5 -8, 0 6!';
+const HEAD_PATCH = '5 -18, 7 -40, 60 -45, 56 -4, 36 -8, 20 -13';
+const EYE_PATCH = '4 -4, 3 -22, 6 -45, 60 -45, 60 14, 32 16, 14 11';
+const CHEEKS = '0 15, 10 14, 24 18, 40 24, 50 50, 0 60';
+const BLAZES = {
+  snip: '0 4!, 4 13, 12 19, 17 28, 14 50, 0 55',
+  narrow: '0 -16!, 2 -2, 5 10, 13 18, 19 29, 16 50, 0 55',
+  medium: '0 -16!, 4 -2, 10 10, 22 19, 32 32, 28 55, 0 60',
+  wide: '0 -30!, 6 -10, 12 7, 26 13, 50 20, 50 55, 0 60',
+};
+const BROW_STRIPES = [
+  '2 -8, 4.5 -19, 3.5 -35',
+  '10 -9, 10.5 -19, 9.5 -27, 11 -35',
+  '17 -14, 18 -23, 18 -34',
+];
+const CHEEK_STRIPES = [
+  '25 -1, 34 1, 46 9',
+  '19 12, 30 16, 46 16',
+  '27 -13, 35 -14, 44 -8',
+  '24 -19, 27 -25, 28 -32',
+];
+const WRINKLES = [
+  '1 -13, 7 -17, 16 -15',
+  '0 -19, 8 -22, 19 -19',
+  '0 -25, 8 -27, 17 -25',
+  '3 -2, 4 -8, 7 -12',
+  '29 8, 23 14, 16 18',
+];
+const SHADED_SIDE = '16 -50, 70 -50!, 70 60!, 0 60!, 16 32, 32 18, 35 -4, 28 -24';
+
+const fromTheNose = (point: Point) => direction({ x: 0, y: 6 }, point);
+
+function paintMarkings(cat: Cat): void {
+  const { canvas, random, look, face, markings, colour } = cat;
+  const patch = (outlines: Line[], paint?: string, opacity = 1) => {
+    if (!paint) return;
+    const edged = outlines.map((outline) => furry(random, outline, 'fine', () => 0.4));
+    canvas.fill(edged, paint, opacity);
+  };
+  const shading = (outline: Line, paint: string | undefined, opacity: number) => {
+    if (paint) canvas.softly(4.5, () => canvas.fill([outline], paint, opacity));
+  };
+  const stripes = (paths: string[], width: number) =>
+    paths.flatMap((path) => pair(stroke(face.fit(path), width)));
+  const points = whole(face.fit(POINTS));
+
+  shading(whole(face.fit(CAP)), markings.cap ?? markings.ticked, 0.4);
+  shading(points, markings.points, 1);
+  shading(whole(face.fit('0 2, 10 10, 15 26, 0 36')), markings.points, 1);
+  if (markings.tabby ?? markings.ticked) {
+    const rings = pair(oval({ x: face.eyeX, y: 0.6 }, face.eyeSize + 3.4, face.eyeSize + 2, -18));
+    canvas.softly(0.8, () => canvas.fill(rings, lighter(colour, 0.65), 0.85));
+  }
+  patch(stripes([...BROW_STRIPES, ...CHEEK_STRIPES], 2.6), markings.tabby, 0.88);
+  if (markings.ticked) {
+    canvas.fill(
+      stripes([...BROW_STRIPES.slice(0, 2), '25 -2, 32 -3, 39 1'], 1.6),
+      markings.ticked,
+      0.6,
+    );
+  }
+  if (markings.muzzle) {
+    const muzzle = whole(face.fit('0 17, 9 16, 16 23, 13 34, 0 42'));
+    canvas.softly(2, () => canvas.fill([muzzle], markings.muzzle ?? colour));
+  }
+  patch(pair(face.fit(HEAD_PATCH)), markings.patches);
+  patch([face.fit(EYE_PATCH)], markings.eyePatch);
+  if (markings.bodyPatches && markings.eyePatch) {
+    patch([mirrored(face.fit(HEAD_PATCH))], markings.bodyPatches);
+  }
+  patch([whole(face.fit(CHEEKS))], markings.cheeks);
+  patch([whole(face.fit(BLAZES[look.blazeWidth ?? 'medium']))], markings.blaze);
+}
+
+function paintForm(cat: Cat): void {
+  const { canvas, random, look, face, colour } = cat;
+  const [shadow, light] = [shadowOn(colour), lightOn(colour)];
+  const strokes = (paths: string[], width: number) =>
+    paths.flatMap((path) => pair(stroke(face.fit(path), width)));
+
+  canvas.softly(2.2, () => {
+    canvas.fill([face.fit('-30 -15, -18 -27, -4 -28, -5 -16, -18 -13')], light, 0.16);
+    canvas.fill(strokes(['15 12, 26 12, 35 6'], 6), light, isDark(colour) ? 0.18 : 0.12);
+  });
+  canvas.fill(strokes(['11 1, 7 8, 5.5 17'], 3.4), shadow, 0.16);
+  const side = furry(random, face.fit(SHADED_SIDE), isSleek(look.coat) ? 'smooth' : look.coat);
+  canvas.fill([side], shadow, isDark(colour) ? 0.22 : 0.1);
+  if (has(cat, 'wrinkles')) canvas.fill(strokes(WRINKLES, 1.3), shadow, 0.34);
+  const area = { left: -48, right: 48, top: -36, bottom: face.chinY };
+  paintGrain(cat, { area, coat: look.coat, colour, flow: fromTheNose, scale: 0.55 });
+}
+
+export function paintCoat(cat: Cat): void {
+  paintMarkings(cat);
+  paintForm(cat);
+}

@@ -1,0 +1,151 @@
+import type { Look } from '@petbreed/catalog';
+import { darker, isDark, lightOn, mix, shadowOn } from '../drawing/colour';
+import { stroke } from '../drawing/curves';
+import {
+  blend,
+  boundsOf,
+  direction,
+  line,
+  lines,
+  pair,
+  placed,
+  ramp,
+  times,
+  whole,
+  type Bounds,
+  type Line,
+  type Point,
+} from '../drawing/geometry';
+import { scatter } from '../drawing/random';
+import { has, type Sitter } from '../sitter';
+import { furry, isSleek, paintGrain } from './fur';
+import { blot, paintOverPatterns, paintUnderPatterns } from './patterns';
+
+/** Half widths of the neck and the shoulders, as shares of the head's. */
+const BUILDS: Record<Look['build'], [number, number]> = {
+  slim: [0.6, 1.12],
+  light: [0.72, 1.3],
+  medium: [0.84, 1.46],
+  sturdy: [0.96, 1.62],
+  massive: [1.08, 1.8],
+};
+
+// The standard body has a neck 30 wide and shoulders 60 wide, and leaves the picture at y = 100.
+const OUTLINE = '0 -8, 26 -4, 30 22, 33 46, 44 68, 56 86, 61 108, 61 130!, 0 130';
+const FULL_OUTLINE = '0 -8, 28 -6, 36 18, 43 42, 50 66, 57 86, 61 108, 61 130!, 0 130';
+const SADDLE = '44 44, 90 30!, 90 130!, 36 130!, 36 96, 32 68';
+const CHEST_SPOT = '4 96!, 13 85, 30 82!, 25 94, 14 100';
+const BIBS = {
+  narrow: '0 40, 7 50, 9 72, 16 90, 11 108, 0 120',
+  medium: '0 10, 17 20, 19 52, 25 78, 22 100, 0 124',
+  wide: '0 10, 30 16, 34 46, 42 74, 38 104, 0 130',
+};
+const SHADED_SIDE = '22 0, 100 0!, 100 130!, 34 130!, 34 92, 25 60';
+const SHOULDER = '39 76, 38 92, 32 110';
+const RUFFS = ['0 20, 36 30, 33 66, 18 88, 0 99', '0 20, 33 26, 26 56, 13 72, 0 80'];
+const THROAT_FOLDS = lines(
+  '-27 44, -16 68, 2 77, 20 68, 29 46',
+  '-30 58, -16 82, 3 91, 22 81, 33 60',
+);
+
+interface Body {
+  fit: (points: Line) => Line;
+  area: Bounds;
+  colour: string;
+}
+
+const downwards = ({ x }: Point) => direction({ x: 0, y: 0 }, { x: x * 0.004, y: 1 });
+const roundTheChest = ({ x }: Point) => direction({ x, y: 0 }, { x: 0, y: 34 });
+
+function paintStripes({ canvas, random, markings }: Sitter, { fit, area, colour }: Body): void {
+  if (markings.rosettes) {
+    const centres = scatter(random, area, 13);
+    const sized = centres.map((centre) => ({ centre, radius: 2.2 + Math.abs(centre.x) / 11 }));
+    const rings = sized.map(({ centre, radius }) => blot(random, centre, radius, 0.3));
+    const hearts = sized
+      .filter(({ radius }) => radius > 3.6)
+      .map(({ centre, radius }) => blot(random, { ...centre, y: centre.y - 1 }, radius * 0.6, 0.3));
+    canvas.fill(rings, markings.rosettes);
+    canvas.fill(hearts, darker(colour, 0.25));
+  } else if (markings.tabby && !markings.spots && !markings.points) {
+    const necklace = line('62 0, 40 14, 20 24, 2 27');
+    const bands = times(4, (row) => pair(fit(necklace.map(placed({ y: 22 + row * 19 }))))).flat();
+    const stripes = bands.map((band) =>
+      furry(random, stroke(band, random(4, 6)), 'fine', () => 0.4),
+    );
+    canvas.fill(stripes, markings.tabby, 0.72);
+  }
+}
+
+function paintMarkings(sitter: Sitter, body: Body): void {
+  const { canvas, random, look, markings } = sitter;
+  const edge = isSleek(look.coat) ? 'fine' : look.coat;
+  const amount = () => (look.coat === 'smooth' ? 0.5 : 1);
+  const patch = (outlines: Line[], colour?: string) => {
+    if (!colour) return;
+    const edged = outlines.map((outline) => furry(random, body.fit(outline), edge, amount));
+    canvas.fill(edged, colour);
+  };
+  const ground = { area: body.area, scale: 1, flow: roundTheChest };
+
+  patch(pair(line(SADDLE)), markings.saddle);
+  paintUnderPatterns(sitter, ground);
+  paintStripes(sitter, body);
+  if (!markings.bib) patch(pair(line(CHEST_SPOT)), markings.tanPoints);
+  patch([whole(line(BIBS[look.bibWidth ?? 'medium']))], markings.bib);
+  paintOverPatterns(sitter, ground);
+  patch(
+    lines('30 66, 44 56, 80 70, 80 116, 44 108, 36 88', '-44 84, -70 70, -80 120, -42 112'),
+    markings.bodyPatches,
+  );
+}
+
+function paintForm(sitter: Sitter, { fit, area, colour }: Body): void {
+  const { canvas, random, look, face, markings } = sitter;
+  const shadow = shadowOn(markings.bib ?? colour);
+  const shade = (outline: Line, opacity: number) =>
+    canvas.fill([furry(random, outline, look.coat)], shadow, opacity);
+
+  if (isSleek(look.coat)) {
+    const shoulders = pair(fit(line(SHOULDER))).map((path) => stroke(path, 2.6));
+    canvas.fill(shoulders, shadow, 0.16);
+    const sheen = stroke(fit(line('-29 48, -38 70, -48 88, -52 106')), 7);
+    canvas.fill([sheen], lightOn(colour), isDark(colour) ? 0.16 : 0.12);
+  } else if (look.coat !== 'wiry' && look.coat !== 'curly') {
+    for (const ruff of RUFFS) shade(fit(whole(line(ruff))), 0.06);
+  }
+  if (has(sitter, 'folds') || has(sitter, 'dewlap') || look.coat === 'hairless') {
+    const folds = THROAT_FOLDS.map((fold) => stroke(fit(fold), look.coat === 'hairless' ? 1.3 : 3));
+    canvas.fill(folds, shadow, 0.26);
+  }
+  paintGrain(sitter, { area, coat: look.coat, colour, flow: downwards });
+  shade(fit(line(SHADED_SIDE)), 0.12);
+  shade(face.outline.map(face.turn).map(placed({ x: 3, y: 9, scale: 1.04, scaleY: 1.08 })), 0.22);
+}
+
+/** The neck and shoulders, down to where the picture ends and clear of its sides. */
+export function drawBody(
+  sitter: Sitter,
+  { bottom, halfWidth }: { bottom: number; halfWidth: number },
+): void {
+  const { canvas, random, look, face, markings } = sitter;
+  const [neck, shoulders] = BUILDS[look.build];
+  const shoulderWidth = Math.min(blend(face.width, 36, 0.6) * shoulders, halfWidth - 10);
+  const fit = (points: Line) =>
+    points.map((point) => {
+      const width = blend((face.width * neck) / 30, shoulderWidth / 60, ramp(point.y, 30, 110));
+      // The shoulders trail behind the turn of the head.
+      const trail = 4 * ramp(point.y, 10, 100) * ramp(Math.abs(point.x), 0, 50);
+      return { ...point, x: point.x * width + trail, y: (point.y * bottom) / 100 };
+    });
+  const slender = isSleek(look.coat) || look.coat === 'wiry';
+  const outline = furry(random, fit(whole(line(slender ? OUTLINE : FULL_OUTLINE))), look.coat);
+  const colour = markings.body ?? sitter.colour;
+  const body = { fit, colour, area: { ...boundsOf(outline), top: 10, bottom } };
+
+  canvas.fill([outline], mix(colour, shadowOn(colour), 0.04));
+  canvas.inside([outline], () => {
+    paintMarkings(sitter, body);
+    paintForm(sitter, body);
+  });
+}
