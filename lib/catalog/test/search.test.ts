@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import searchWords from '../data/search-words.json' with { type: 'json' };
 import { breedMeantBy, breeds, breedText, getBreed, mixedBreed, searchBreeds } from '../src';
+import { createBreedIndex } from '../src/breed-index';
 import { allNames, anyName, respelledName } from './any-name';
 
 const found = (query, species?, language?) =>
@@ -15,6 +16,14 @@ describe('with no query', () => {
     expect(new Set(listed)).toEqual(new Set([...breeds, mixedBreed]));
     const names = listed.map((article) => breedText(article, language).name);
     expect(names).toEqual(names.toSorted(new Intl.Collator(language).compare));
+  });
+
+  test('no index is built', () => {
+    // Indexing would throw at the missing Spanish.
+    const untranslated = createBreedIndex(breeds, {});
+    expect(untranslated.searchBreeds('', 'cat')).toEqual(CATS);
+    expect(untranslated.breedMeantBy('', 'cat')).toBeUndefined();
+    expect(() => untranslated.searchBreeds('a')).toThrow('no Spanish for "abyssinian"');
   });
 
   test('a filter leaves one species', () => {

@@ -15,11 +15,11 @@ const wordsIn = (query: string) => (query.length > MAX_QUERY_LENGTH ? [] : query
 function readingsOf(words: string[]): Reading[] {
   const needed = words.filter((word) => !isOptional(word));
   const core = needed.every(namesSpecies) ? words : needed;
+  const asSpelt = (some: string[]) => [{ words: some }, { words: some, typos: 0 }];
   return [
-    { words },
-    { words, typos: 0 },
-    { words: core },
-    ...[0, 1, 2, 3].map((typos) => ({ words: core, typos })),
+    ...asSpelt(words),
+    ...(core.length < words.length ? asSpelt(core) : []),
+    ...[1, 2, 3].map((typos) => ({ words: core, typos })),
   ];
 }
 
@@ -41,7 +41,16 @@ export function createSearch({ breeds, breedText, matchBreed }: Catalogue) {
   const aToZ = { en: sortedIn('en'), es: sortedIn('es') };
 
   function find(reading: Reading, species?: Species) {
+    if (reading.words.length === 0) return [];
     return textIndex()(reading).filter((article) => !species || article.species === species);
+  }
+
+  function firstToFind(readings: Reading[], species?: Species) {
+    for (const reading of readings) {
+      const found = new Set(find(reading, species));
+      if (found.size > 0) return { reading, found };
+    }
+    return undefined;
   }
 
   /** The breeds that the words name in full, as "lab", "labs" and "lab puppy" all do. */
@@ -62,10 +71,10 @@ export function createSearch({ breeds, breedText, matchBreed }: Catalogue) {
     if (query.trim() === '') return listed;
 
     const words = wordsIn(query);
-    const reading = readingsOf(words).find((each) => find(each, species).length > 0);
-    if (!reading) return [];
+    const hit = firstToFind(readingsOf(words), species);
+    if (!hit) return [];
 
-    const found = new Set(find(reading, species));
+    const { reading, found } = hit;
     const matches = listed.filter((article) => found.has(article));
     const byName = new Set(textIndex()(reading, language));
     const mixedDog = words.some(namesMix) && matches.some((match) => match.species === 'dog');
