@@ -25,7 +25,7 @@ test('a health entry is added, edited and deleted, under the disclaimer', async 
   await tap(page, /^Weight · 4.5 kg/);
   await field(page, 'Date').fill('2027-03-01');
   await tap(page, 'Save');
-  await tap(page, /Mar 1, 2027/);
+  await tap(page, /1 Mar 2027/);
   await tap(page, 'Delete entry');
   await tap(page, 'Delete');
   await expectHeading(page, 'No entries yet');
@@ -108,7 +108,7 @@ test('a reminder is made to repeat, switched off and on, and deleted', async ({ 
   await expect(page.getByRole('alert')).toHaveText('Enter a whole number from 1 to 365.');
   await field(page, 'Every how many weeks?').fill('2');
   await tap(page, 'Save');
-  await expect(button(page, /Today, 6:30\sPM\sEvery 2 weeks/)).toBeVisible();
+  await expect(button(page, /Today, 18:30\sEvery 2 weeks/)).toBeVisible();
 
   const toggle = page.getByRole('switch', { name: 'Worming tablet' });
   await toggle.click();
@@ -140,7 +140,7 @@ test('a moment is added, saved to the gallery, edited and deleted with its photo
   await tap(page, 'Save to gallery');
   expect((await download).suggestedFilename()).toMatch(/\.jpg$/);
 
-  await tap(page, /Mar 10, 2027\sMilestone/);
+  await tap(page, /10 Mar 2027\sMilestone/);
   await field(page, 'Caption').fill('First swim');
   await tap(page, 'Save');
   await tap(page, /First swim/);

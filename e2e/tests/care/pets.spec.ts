@@ -121,7 +121,7 @@ test('acceptance check 9: three weights give three points, and lb converts them'
   await openApp(page, '/pet/rex', { records: { pets: [aPet()], entries } });
   const chart = page.getByRole('img', { name: /Weight chart/ });
   await expect(chart.locator('circle')).toHaveCount(3);
-  await expect(chart).toHaveAccessibleName(/8 kg, Jan 1, 2027 – 10 kg, Mar 1, 2027/);
+  await expect(chart).toHaveAccessibleName(/8 kg, 1 Jan 2027 – 10 kg, 1 Mar 2027/);
 
   await tap(page, 'Back');
   await openTab(page, 'Settings');
@@ -129,7 +129,7 @@ test('acceptance check 9: three weights give three points, and lb converts them'
   await openTab(page, 'Pets');
   await tap(page, /^Rex/);
   await expect(shown(page, '22.05 lb')).toBeVisible();
-  await expect(chart).toHaveAccessibleName(/17.64 lb, Jan 1, 2027 – 22.05 lb/);
+  await expect(chart).toHaveAccessibleName(/17.64 lb, 1 Jan 2027 – 22.05 lb/);
   await expect(chart.locator('circle')).toHaveCount(3);
   await expect(chart).not.toContainText('kg');
 });

@@ -108,6 +108,6 @@ test('a second Done on the same day asks first', async ({ page }) => {
   await done();
   expect(await storedRecords(page, 'entries')).toHaveLength(1);
   await tap(page, 'Log it again');
-  await expect(button(page, /Worming tablet\sMar 12/)).toBeVisible();
+  await expect(button(page, /Worming tablet\s12 Mar/)).toBeVisible();
   expect(await storedRecords(page, 'entries')).toHaveLength(2);
 });

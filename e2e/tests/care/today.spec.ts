@@ -69,7 +69,7 @@ test('reminders are listed by due date with overdue ones marked, and can be snoo
 
   await rows.first().click();
   await tap(page, 'Snooze 1 day');
-  await expect(rows).toHaveText([/Late.*Tomorrow, 7:15/, /Soon/]);
+  await expect(rows).toHaveText([/Late.*Tomorrow, 07:15/, /Soon/]);
   await rows.first().click();
   await tap(page, 'Open pet');
   await expectHeading(page, 'Rex');
@@ -82,13 +82,13 @@ test('a daily reminder that is snoozed late and done late misses no day', async 
   await openApp(page, '/', { records: { pets, reminders: [daily] } });
   await tap(page, /Worming tablet/);
   await tap(page, 'Snooze 1 day');
-  await expect(page.getByRole('status')).toContainText(/Snoozed · Tomorrow, 8:00\sAM/);
+  await expect(page.getByRole('status')).toContainText(/Snoozed · Tomorrow, 08:00/);
 
   await setClock(page, la('13T20:40'));
   await page.reload();
   await tap(page, /Worming tablet/);
   await tap(page, 'Done');
-  await expect(button(page, /Worming tablet\sTomorrow, 8:00\sAM/)).toBeVisible();
+  await expect(button(page, /Worming tablet\sTomorrow, 08:00/)).toBeVisible();
 });
 
 test('an empty Today leads to Identify too', async ({ page }) => {
@@ -97,13 +97,13 @@ test('an empty Today leads to Identify too', async ({ page }) => {
   await expect(button(page, 'Take photo')).toBeVisible();
 });
 
-test.describe('on a British phone', () => {
-  test.use({ locale: 'en-GB' });
+test.describe('on an American phone', () => {
+  test.use({ locale: 'en-US' });
 
-  test('all of the seventh day is due soon, in British form', async ({ page }) => {
+  test('all of the seventh day is due soon, in that region’s form', async ({ page }) => {
     const reminders = [aReminder({ dueAt: Date.parse('2027-03-17T15:00-07:00') })];
     await openApp(page, '/', { records: { pets, reminders } });
-    await expect(page.getByTestId('due-reminder')).toContainText('17 Mar 2027, 15:00');
+    await expect(page.getByTestId('due-reminder')).toContainText(/Mar 17, 2027, 3:00\sPM/);
   });
 });
 
