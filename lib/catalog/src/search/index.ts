@@ -96,7 +96,7 @@ export function createSearch({ breeds, breedText, matchBreed }: Catalogue) {
     const words = wordsIn(query);
     if (words.some(namesMix)) return mixedBreed;
     const found = find({ words }, species);
-    if (found.length === 1) return found[0];
+    if (found.length <= 1) return found[0];
     return namedInFull(words).find((article) => found.includes(article));
   }
 
