@@ -11,7 +11,6 @@ interface ConfirmDialogProps extends SheetProps {
   onConfirm: () => void;
   destructive?: boolean;
   confirmDisabled?: boolean;
-  busy?: boolean;
 }
 
 /** One question. Children go between the message and the buttons. */
@@ -23,7 +22,6 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
     onConfirm,
     destructive,
     confirmDisabled,
-    busy,
     children,
     ...sheet
   } = props;
@@ -36,7 +34,6 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
         label={confirmLabel}
         variant={destructive ? 'danger' : 'primary'}
         disabled={confirmDisabled}
-        busy={busy}
         onPress={onConfirm}
       />
       <Button label={cancelLabel ?? t('common.cancel')} variant="plain" onPress={sheet.onClose} />

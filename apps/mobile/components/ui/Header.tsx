@@ -30,15 +30,11 @@ export function Header({ title, subtitle, back, action }: HeaderProps) {
   );
 }
 
-export function SectionTitle({ title, action }: Pick<HeaderProps, 'title' | 'action'>) {
-  const styles = useStyles();
+export function SectionTitle({ title }: { title: string }) {
   return (
-    <View style={styles.section}>
-      <AppText role="heading" aria-level={2} variant="section" style={styles.titles}>
-        {title}
-      </AppText>
-      {action}
-    </View>
+    <AppText role="heading" aria-level={2} variant="section" style={useStyles().section}>
+      {title}
+    </AppText>
   );
 }
 
@@ -51,6 +47,6 @@ const useStyles = themedStyles(({ space, size }) => ({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
-  section: { flexDirection: 'row', alignItems: 'center', gap: space.md, marginTop: space.md },
+  section: { marginTop: space.md },
   titles: { flex: 1 },
 }));

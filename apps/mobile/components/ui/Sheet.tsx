@@ -32,7 +32,7 @@ const SLIDE_MS = 220;
 export function Sheet({ visible, title, onClose, onClosed, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors, space } = useTheme();
+  const { space } = useTheme();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const drag = useDragToClose(visible, onClose);
@@ -56,7 +56,8 @@ export function Sheet({ visible, title, onClose, onClosed, children }: SheetProp
       animationOutTiming={duration}
       backdropTransitionInTiming={duration}
       backdropTransitionOutTiming={duration}
-      backdropColor={colors.backdrop}
+      // The library's own is a touchable that React 19 reports as an error in a browser.
+      customBackdrop={<View style={styles.backdrop} />}
       deviceWidth={window.width}
       deviceHeight={window.height}
       statusBarTranslucent
@@ -103,6 +104,7 @@ export function Sheet({ visible, title, onClose, onClosed, children }: SheetProp
 
 const useStyles = themedStyles(({ colors, radius, space, size }) => ({
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
   window: { flex: 1, justifyContent: 'flex-end' },
   sheet: {
     flexShrink: 1,
