@@ -90,7 +90,7 @@ const shared = {
   build: z.enum(['slim', 'light', 'medium', 'sturdy', 'massive']),
   colour: coatColourSchema,
   markings: z.partialRecord(markingSchema, coatColourSchema).optional(),
-  blazeWidth: z.enum(['snip', 'narrow', 'medium', 'wide']).optional(),
+  blazeWidth: z.enum(['stripe', 'snip', 'narrow', 'medium', 'wide']).optional(),
   bibWidth: z.enum(['narrow', 'medium', 'wide']).optional(),
   eyeColour: z.enum(['dark', 'brown', 'amber', 'gold', 'copper', 'green', 'aqua', 'blue', 'odd']),
   eyeShape: z.enum(['almond', 'round', 'slanted', 'drooping']).optional(),
@@ -128,10 +128,32 @@ const dogLookSchema = z.strictObject({
   ]),
   beard: z.enum(['short', 'round', 'square', 'long']).optional(),
   headHair: z
-    .enum(['tousled', 'mop', 'fringe', 'forelock', 'parted', 'bow', 'pompom', 'crest'])
+    .enum([
+      'tousled',
+      'mop',
+      'fringe',
+      'forelock',
+      'parted',
+      'bow',
+      'pompom',
+      'dome',
+      'crest',
+      'tuft',
+    ])
     .optional(),
   features: z
-    .array(z.enum(['panting', 'wrinkles', 'folds', 'dewlap', 'underbite', 'brows', 'mane']))
+    .array(
+      z.enum([
+        'panting',
+        'blueTongue',
+        'wrinkles',
+        'folds',
+        'dewlap',
+        'underbite',
+        'brows',
+        'mane',
+      ]),
+    )
     .optional(),
   ...shared,
 });

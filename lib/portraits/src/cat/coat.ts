@@ -1,17 +1,22 @@
 import { isDark, lighter, lightOn, shadowOn } from '../drawing/colour';
 import { stroke } from '../drawing/curves';
-import { direction, mirrored, oval, pair, whole, type Line, type Point } from '../drawing/geometry';
-import { furry, isSleek, paintGrain } from '../parts/fur';
+import { mirrored, oval, pair, whole, type Line } from '../drawing/geometry';
+import { headGround } from '../parts/face';
+import { furry, isSleek } from '../parts/fur';
+import { paintGrain } from '../parts/grain';
+import { paintUnderPatterns } from '../parts/patterns';
 import { has } from '../sitter';
 import type { Cat } from './types';
 
 // Right halves, or right-hand twins, on the standard face.
 const POINTS = '0 -20, 10 -15, 24 -11, 30 2, 25 18, 15 32, 0 38';
+const CROWN = '0 -45, 50 -40, 44 -10, 24 -8, 0 -6';
 const CAP = '0 -45, 30 -40, 28 -20, 14 -13, 5 -8, 0 6!';
-const HEAD_PATCH = '5 -18, 7 -40, 60 -45, 56 -4, 36 -8, 20 -13';
-const EYE_PATCH = '4 -4, 3 -22, 6 -45, 60 -45, 60 14, 32 16, 14 11';
-const CHEEKS = '0 15, 10 14, 24 18, 40 24, 50 50, 0 60';
+const HEAD_PATCH = '8 -22, 7 -42, 60 -45, 52 -8, 36 -11, 26 -16, 16 -14';
+const EYE_PATCH = '6 -4, 2 -20, 5 -45, 60 -45, 54 8, 38 6, 28 13, 14 10';
+const CHEEKS = '0 16, 10 15, 22 20, 34 28, 40 50, 0 60';
 const BLAZES = {
+  stripe: '0 -18!, 2 -4, 3.5 12, 7 22, 6 50, 0 55',
   snip: '0 4!, 4 13, 12 19, 17 28, 14 50, 0 55',
   narrow: '0 -16!, 2 -2, 5 10, 13 18, 19 29, 16 50, 0 55',
   medium: '0 -16!, 4 -2, 10 10, 22 19, 32 32, 28 55, 0 60',
@@ -37,8 +42,6 @@ const WRINKLES = [
 ];
 const SHADED_SIDE = '16 -50, 70 -50!, 70 60!, 0 60!, 16 32, 32 18, 35 -4, 28 -24';
 
-const fromTheNose = (point: Point) => direction({ x: 0, y: 6 }, point);
-
 function paintMarkings(cat: Cat): void {
   const { canvas, random, look, face, markings, colour } = cat;
   const patch = (outlines: Line[], paint?: string, opacity = 1) => {
@@ -47,18 +50,20 @@ function paintMarkings(cat: Cat): void {
     canvas.fill(edged, paint, opacity);
   };
   const shading = (outline: Line, paint: string | undefined, opacity: number) => {
-    if (paint) canvas.softly(4.5, () => canvas.fill([outline], paint, opacity));
+    if (paint) canvas.wash([outline], paint, opacity, 4.5);
   };
   const stripes = (paths: string[], width: number) =>
     paths.flatMap((path) => pair(stroke(face.fit(path), width)));
   const points = whole(face.fit(POINTS));
 
   shading(whole(face.fit(CAP)), markings.cap ?? markings.ticked, 0.4);
+  paintUnderPatterns(cat, headGround(face));
+  shading(whole(face.fit(CROWN)), markings.points, 0.26);
   shading(points, markings.points, 1);
   shading(whole(face.fit('0 2, 10 10, 15 26, 0 36')), markings.points, 1);
   if (markings.tabby ?? markings.ticked) {
     const rings = pair(oval({ x: face.eyeX, y: 0.6 }, face.eyeSize + 3.4, face.eyeSize + 2, -18));
-    canvas.softly(0.8, () => canvas.fill(rings, lighter(colour, 0.65), 0.85));
+    canvas.wash(rings, lighter(colour, 0.65), 0.85, 0.8);
   }
   patch(stripes([...BROW_STRIPES, ...CHEEK_STRIPES], 2.6), markings.tabby, 0.88);
   if (markings.ticked) {
@@ -69,8 +74,7 @@ function paintMarkings(cat: Cat): void {
     );
   }
   if (markings.muzzle) {
-    const muzzle = whole(face.fit('0 17, 9 16, 16 23, 13 34, 0 42'));
-    canvas.softly(2, () => canvas.fill([muzzle], markings.muzzle ?? colour));
+    canvas.wash([whole(face.fit('0 17, 9 16, 16 23, 13 34, 0 42'))], markings.muzzle, 1, 2);
   }
   patch(pair(face.fit(HEAD_PATCH)), markings.patches);
   patch([face.fit(EYE_PATCH)], markings.eyePatch);
@@ -87,16 +91,14 @@ function paintForm(cat: Cat): void {
   const strokes = (paths: string[], width: number) =>
     paths.flatMap((path) => pair(stroke(face.fit(path), width)));
 
-  canvas.softly(2.2, () => {
-    canvas.fill([face.fit('-30 -15, -18 -27, -4 -28, -5 -16, -18 -13')], light, 0.16);
-    canvas.fill(strokes(['15 12, 26 12, 35 6'], 6), light, isDark(colour) ? 0.18 : 0.12);
-  });
+  canvas.wash([face.fit('-30 -15, -18 -27, -4 -28, -5 -16, -18 -13')], light, 0.14, 2.2);
+  canvas.wash(strokes(['15 12, 26 12, 35 6'], 6), light, isDark(colour) ? 0.2 : 0.12, 2.2);
   canvas.fill(strokes(['11 1, 7 8, 5.5 17'], 3.4), shadow, 0.16);
   const side = furry(random, face.fit(SHADED_SIDE), isSleek(look.coat) ? 'smooth' : look.coat);
   canvas.fill([side], shadow, isDark(colour) ? 0.22 : 0.1);
   if (has(cat, 'wrinkles')) canvas.fill(strokes(WRINKLES, 1.3), shadow, 0.34);
-  const area = { left: -48, right: 48, top: -36, bottom: face.chinY };
-  paintGrain(cat, { area, coat: look.coat, colour, flow: fromTheNose, scale: 0.55 });
+  const coat = look.coat === 'curly' ? 'wavy' : look.coat;
+  paintGrain(cat, { ...headGround(face), coat, colour, scale: 0.5 });
 }
 
 export function paintCoat(cat: Cat): void {

@@ -49,7 +49,7 @@ export function catFace(look: CatLook): Face {
     outline: whole([...top, { x: muzzle.width * 0.85, y: chinY - 2.5 }, { x: 0, y: chinY }]),
     chinY,
     noseSize: 4.6,
-    eyeSize: 7 * EYE_SCALES[look.eyeSize ?? 'medium'],
+    eyeSize: 6.7 * EYE_SCALES[look.eyeSize ?? 'medium'],
     fit: fitting(STANDARD, landmarks),
     turn: turning(landmarks, 2.4, muzzle.length / 16),
   };

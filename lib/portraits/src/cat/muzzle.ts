@@ -16,7 +16,7 @@ export function drawMuzzle({ canvas, face, look, markings, colour: coat }: Cat):
 
   canvas.fill([whole(face.fit('0 24, 8 27, 7 32, 0 34'))], darker(colour, 0.07));
   canvas.fill(strokes('14 20, 14 27, 7 30, 0 27', 2.2), shadowOn(colour), 0.16);
-  canvas.softly(1.1, () => canvas.fill(pair(face.fit(WHISKER_PAD)), lighter(colour, 0.1)));
+  canvas.wash(pair(face.fit(WHISKER_PAD)), lighter(colour, 0.1), 1, 1.1);
   if (flat) canvas.fill(strokes('5 8, 15 12, 18 26', 1.8), shadowOn(colour), 0.22);
   canvas.fill(strokes(flat ? '0 23.5, 4 25, 8 28.5' : '0 24.6, 4 27.6, 9.5 27.6', 1.1), lineColour);
   canvas.fill([stroke(face.fit('0 18, 0 22, 0 26'), 1)], lineColour);

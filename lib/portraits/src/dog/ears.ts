@@ -11,7 +11,8 @@ import {
   type Line,
   type Warp,
 } from '../drawing/geometry';
-import { furry, paintGrain } from '../parts/fur';
+import { furry } from '../parts/fur';
+import { downwards, paintGrain } from '../parts/grain';
 import { drawHair, tier } from '../parts/hair';
 import { paintOverPatterns } from '../parts/patterns';
 import { drawUprightEar, EAR_SCALES, onBothSides, uprightPlace } from '../parts/upright-ears';
@@ -19,20 +20,20 @@ import type { Dog } from './types';
 
 const PRICK = line('-17 9, -14 -9, -6 -26, 0.5 -35, 3.5 -34, 11 -20, 15.5 -2, 14 18');
 const BAT = line('-13 10, -15 -8, -11 -26, 0 -36, 11 -28, 15.5 -11, 12 14');
-const TIPPED = line('-17 9, -14 -8, -8 -21, 2 -24, 11 -18, 15.5 -2, 14 18');
-const TIP = line('-9.5 -19!, -3 -26, 7 -26, 14 -19, 15 -7!, 6 -12, -2 -17');
-const FRINGES = lines('2 -35, 14 -33, 24 -20', '8 -22, 21 -14, 30 2', '10 0, 22 10, 30 24');
-const ROSE_HOLLOW = line('-10 0, 4 -8, 16 -2, 12 10, 1 17');
+const TIPPED = line('-17 9, -13 -9, -5 -26, 1 -29, 8 -23, 14 -3, 14 18');
+const TIP = line('-6.5 -24!, -2 -30, 6 -29, 13 -22, 17 -11!, 8 -16, 0 -21');
+const FRINGES = lines('0 -35, 14 -37, 28 -26', '7 -22, 23 -16, 36 0', '10 0, 24 10, 34 28');
+const ROSE_HOLLOW = line('-10 0, 4 -10, 16 -4, 11 8, 0 17');
 
 /** Right ears, hung from the top corner of the skull, with the line along which each catches light. */
 const FLAPS = {
-  rose: lines('-13 -4!, -3 -11, 9 -11, 18 -3, 22 11!, 13 7, 5 1, -4 1', '-8 -6, 6 -9, 17 0'),
-  button: lines('-16 -6!, -6 -12, 7 -10, 15 -3, 13 9, 5 23!, -3 12, -8 1', '-11 -7, 1 -9, 12 -3'),
-  drop: lines('-11 -6!, 1 -4, 13 4, 20 18, 17 33, 9 45, 4 42, -1 28, -2 11', '-3 -2, 8 5, 14 20'),
-  hound: lines(
-    '-8 -5!, 3 -1, 13 10, 19.5 31, 19 51, 10 62, 1 56, -3 34, -2 12',
-    '-1 1, 8 12, 12 40',
+  rose: lines('-13 -4!, -3 -12, 8 -14, 18 -7, 25 7!, 14 3, 6 -3, -4 -2', '-8 -7, 6 -11, 19 -3'),
+  button: lines(
+    '-16 -6!, -7 -12, 5 -10.5, 17 -3!, 15 10, 8 26!, -1 14, -8 1',
+    '-11 -8, 1 -8.5, 14 -2',
   ),
+  drop: lines('-11 -6!, 1 -5, 13 2, 22 15, 20 31, 12 47, 7 46, 1 32, -1 12', '-3 -2, 9 4, 17 18'),
+  hound: lines('-8 -5!, 3 -2, 13 8, 21 29, 21 50, 12 65, 4 60, -1 38, -1 13', '-1 1, 8 12, 12 40'),
   spaniel: lines(
     '-9 -6!, 3 -3, 14 9, 21 33, 23 54, 13 66, 1 60, -3 36, -3 12',
     '-3 -4, 9 6, 15 28',
@@ -40,7 +41,7 @@ const FLAPS = {
 };
 
 const FEATHERING = {
-  drop: lines('-3 0, 0 18, 4 44', '-3 -2, 10 16, 11 48', '-2 -3, 16 11, 22 35'),
+  drop: lines('-2 1, 2 20, 7 47', '-2 -1, 11 17, 13 50', '-1 -2, 17 10, 24 34'),
   hound: lines('-5 -1, -2 30, 2 62', '-4 -4, 11 26, 12 68', '-3 -5, 19 18, 23 56'),
   spaniel: lines('-3 0, -2 30, -1 68', '-3 -2, 11 28, 13 76', '-2 -4, 19 20, 27 64'),
   button: lines('-8 -4, -3 9, 3 25', '-6 -7, 6 5, 9 25', '-4 -9, 12 -3, 17 14'),
@@ -58,7 +59,7 @@ const HANGS = {
 
 function hangingPlace({ look, face }: Dog): Warp {
   const { x, y, degrees } = HANGS[look.earSet ?? 'medium'];
-  const size = EAR_SCALES[look.earSize ?? 'medium'];
+  const size = EAR_SCALES[look.earSize ?? 'medium'] ** 0.85;
   const mop = look.headHair === 'mop' ? 5 : 0;
   return placed({
     x: x + mop + Math.max(face.width * 0.84, face.eyeX + 11),
@@ -71,7 +72,7 @@ function hangingPlace({ look, face }: Dog): Warp {
 
 function flapColour({ markings, colour }: Dog): string {
   return (
-    markings.ears ?? darker(markings.patches ?? colour, lightness(colour) > 0.88 ? 0.07 : 0.18)
+    markings.ears ?? darker(markings.patches ?? colour, lightness(colour) > 0.88 ? 0.08 : 0.22)
   );
 }
 
@@ -90,8 +91,8 @@ export function drawEarsBehind(dog: Dog): void {
       drawUprightEar(dog, TIPPED);
       const tip = furry(dog.random, TIP, look.coat === 'smooth' ? 'smooth' : 'plush');
       canvas.warped(uprightPlace(dog), () => {
-        canvas.fill([tip], lighter(colour, 0.06));
-        canvas.fill([stroke(line('-6 -21, 4 -24, 12 -17'), 2)], lightOn(colour), 0.3);
+        canvas.fill([tip], lighter(colour, 0.1));
+        canvas.fill([stroke(line('-4 -26, 5 -27, 14 -16'), 2)], lightOn(colour), 0.3);
       });
     }
     if (look.ears === 'rose') {
@@ -115,7 +116,8 @@ function drawFlap(dog: Dog, kind: keyof typeof FLAPS, head: Line): void {
   const [loose = [], ridge = []] = FLAPS[kind].map((points) => points.map(place));
   const flap = rooted(loose, face.outline);
   const colour = flapColour(dog);
-  const coat = look.earCoat ?? (look.coat === 'double' ? 'plush' : look.coat);
+  const coat =
+    look.earCoat ?? (look.coat === 'double' || look.coat === 'wiry' ? 'plush' : look.coat);
   const amount = ({ y }: { y: number }) =>
     coat === 'curly' ? 1 : 0.8 * ramp(y, -face.crown, -face.crown + 26);
   const outline = furry(random, flap, coat, amount);
@@ -127,12 +129,12 @@ function drawFlap(dog: Dog, kind: keyof typeof FLAPS, head: Line): void {
   canvas.fill([outline], colour);
   canvas.inside([outline], () => {
     if (dog.markings.spots && !dog.markings.ears) {
-      paintOverPatterns(dog, { area, scale: 0.7, flow: (point) => point });
+      paintOverPatterns(dog, { area, scale: 0.62, flow: downwards });
     }
-    canvas.fill([stroke(ridge, 3.4)], lightOn(colour), 0.22);
+    if (coat !== 'curly') canvas.fill([stroke(ridge, 3.2)], lightOn(colour), 0.2);
     const lower = flap.map(placed({ x: -5, y: -3 }));
-    canvas.softly(3, () => canvas.fill([stroke(lower.slice(-5), 9)], shadowOn(colour), 0.2));
-    paintGrain(dog, { area, coat, colour, flow: () => ({ x: 0.15, y: 1 }) });
+    canvas.wash([stroke(lower.slice(-5), 9)], shadowOn(colour), 0.22, 3);
+    paintGrain(dog, { area, coat, colour, flow: downwards, scale: 0.9 });
   });
   if (FEATHERED.includes(coat)) {
     const piece = FEATHERING[kind].map((strand) => strand.map(place));

@@ -1,121 +1,86 @@
 import type { CoatTexture, DogLook } from '@petbreed/catalog';
-import { darker, lighter, shadowOn } from '../drawing/colour';
-import { boundsOf, line, oval, pair, placed, whole } from '../drawing/geometry';
+import { darker, lighter } from '../drawing/colour';
+import { stroke } from '../drawing/curves';
+import { line, oval, pair, placed, whole } from '../drawing/geometry';
 import { INK } from '../palette';
-import { furry, isSleek, paintGrain } from '../parts/fur';
-import { bothSides, drawHair } from '../parts/hair';
+import { isSleek } from '../parts/fur';
+import { bothSides, drawCloud, drawHair } from '../parts/hair';
 import { has } from '../sitter';
-import { muzzleColour } from './coat';
+import { muzzleColour } from './markings';
 import type { Dog } from './types';
 
-// Guide strands on the right of the standard face, each from root to tip.
-const BEARDS: Record<NonNullable<DogLook['beard']>, { moustache: string[]; chin: string[] }> = {
+/** Guide strands on the right of the standard face, from root to tip, with ";" between them. */
+type Strands = string;
+
+const BEARDS: Record<NonNullable<DogLook['beard']>, { moustache: Strands; chin: Strands }> = {
   short: {
-    moustache: [
-      '2 13, 12 13, 22 20',
-      '3 20, 17 24, 24 36',
-      '4 28, 15 35, 18 48',
-      '0 35, 6 38, 11 44',
-    ],
-    chin: ['0 42, 0 48, 0 56', '12 39, 14 46, 11 54'],
+    moustache: '3 14, 11 15, 19 21; 5 22, 15 26, 22 36; 5 29, 14 35, 18 46; 1 35, 6 38, 11 43',
+    chin: '0 42, 0 47, 0 54; 11 40, 12 46, 10 52',
   },
   round: {
-    moustache: [
-      '1 9, 13 8, 26 16',
-      '3 18, 21 21, 30 36',
-      '4 28, 19 35, 21 51',
-      '0 35, 7 38, 12 45',
-    ],
-    chin: ['0 42, 0 50, 0 59', '15 39, 17 47, 13 57'],
+    moustache: '1 9, 12 9, 23 17; 3 18, 20 22, 28 37; 4 28, 18 35, 21 51; 1 35, 7 38, 12 46',
+    chin: '0 42, 0 50, 0 58; 15 39, 17 47, 13 56',
   },
   square: {
-    moustache: [
-      '1 10, 13 14, 22 30',
-      '3 18, 19 29, 23 56',
-      '4 28, 14 40, 15 62',
-      '0 35, 7 40, 9 54',
-    ],
-    chin: ['0 42, 0 54, 0 68', '14 39, 16 52, 14 66'],
+    moustache: '1 8, 13 14, 22 30; 3 18, 19 29, 23 54; 4 28, 15 40, 17 59; 1 35, 7 40, 10 52',
+    chin: '0 42, 0 53, 0 65; 14 39, 16 52, 14 63',
   },
   long: {
-    moustache: [
-      '1 8, 20 13, 33 42',
-      '3 18, 23 31, 28 66',
-      '4 28, 16 42, 17 70',
-      '0 35, 8 40, 10 56',
-    ],
-    chin: ['0 42, 0 58, 0 78', '15 39, 17 56, 14 74'],
+    moustache: '1 8, 20 14, 32 44; 3 18, 23 31, 28 66; 4 28, 16 42, 18 70; 1 35, 8 40, 11 56',
+    chin: '0 42, 0 58, 0 77; 15 39, 17 56, 14 74',
   },
 };
+const BEARD_AREA = '0 13, 14 15, 36 24, 50 95, 0 100';
 
 const HEAD_HAIR = {
-  tousled: ['0 -9, 0 -24, 1 -39', '4 -9, 15 -24, 24 -34', '9 -9, 25 -17, 38 -14'],
-  fringe: [
-    '0 -38, 1 -20, 0 4',
-    '3 -38, 14 -24, 15 -1',
-    '6 -38, 28 -25, 32 6',
-    '9 -37, 36 -24, 42 18',
-  ],
-  forelock: ['0 -28, 0 -8, 0 16', '5 -27, 9 -10, 8 10', '9 -25, 17 -15, 21 -2'],
-  parted: ['0 -9, 18 -13, 32 10', '0 -22, 24 -21, 37 10', '0 -36, 27 -31, 41 4'],
-  bow: ['0 -35, 0 -22, 0 -6', '2 -35, 11 -22, 15 -8', '3 -35, 23 -26, 34 -6'],
-  crest: [
-    '0 -20, 1 -38, 5 -52',
-    '0 -20, 14 -42, 30 -40',
-    '0 -18, 20 -30, 36 -12',
-    '0 -16, 10 -16, 20 -6',
-  ],
+  tousled: '0 -7, 0 -22, 1 -39; 4 -8, 14 -23, 24 -35; 9 -9, 25 -17, 38 -15',
+  fringe: '0 -40, 1 -20, 0 10; 3 -40, 14 -22, 15 8; 6 -39, 28 -24, 31 10; 9 -38, 36 -24, 42 20',
+  forelock: '0 -30, 0 -8, 0 17; 3 -29, 6 -10, 6 12; 6 -29, 12 -19, 12 -6; 10 -28, 21 -20, 25 -7',
+  parted: '0 -7, 18 -12, 32 12; 0 -22, 24 -21, 37 12; 0 -37, 27 -32, 41 6',
+  bow: '0 -4, 0 -20, 0 -38; 13 -8, 10 -23, 2 -38; 33 -6, 24 -27, 4 -38',
+  tuft: '0 -18, 0 -32, 1 -47; 2 -18, 6 -32, 11 -42',
+  crest: '0 -22, 1 -40, 6 -54; 0 -22, 14 -44, 32 -40; 0 -21, 26 -32, 44 4; 0 -19, 22 -18, 35 18',
 };
-const FOUNTAIN = ['0 -35, 1 -46, 2 -56', '0 -35, 7 -50, 17 -50', '1 -35, 11 -44, 21 -37'];
-const CHEEK_HAIR = ['23 3, 33 5, 42 14', '20 10, 32 20, 38 36', '16 18, 24 32, 27 48'];
-const BROW = ['5 -11, 5 -7, 5 0', '6 -14, 12 -12, 16 -6', '7 -16, 19 -16, 28 -8'];
+const CLOUDS = {
+  pompom: '0 -60, 22 -55, 38 -39, 39 -19, 22 -12, 0 -10',
+  dome: '0 -58, 20 -51, 33 -30, 33 -12, 18 -10, 9 0, 8 14, 0 19',
+};
+const FOUNTAIN = '0 -35, 1 -46, 2 -56; 0 -35, 7 -50, 17 -50; 1 -35, 11 -44, 21 -37';
+const CHEEK_HAIR = '23 3, 33 5, 41 15; 20 10, 31 20, 37 37; 16 18, 24 32, 27 48';
+const BROW = '5 -11, 5 -7, 5 -1; 6 -15, 12 -13, 16 -7; 7 -17, 19 -17, 28 -9';
 
-/** Furnishings are long even on a dog whose coat is otherwise short. */
+/** A short-coated dog's furnishings are silky, and a curly one's only wave. */
 function hairCoat({ look }: Dog): CoatTexture {
-  return isSleek(look.coat) ? 'silky' : look.coat;
+  if (isSleek(look.coat)) return 'silky';
+  return look.coat === 'curly' ? 'wavy' : look.coat;
 }
 
-function drawPiece(dog: Dog, strands: string[], colour?: string, paintCoat?: () => void): void {
-  drawHair(dog, {
-    pieces: bothSides(strands.map(dog.face.fit)),
-    coat: hairCoat(dog) === 'curly' && dog.look.headHair === 'mop' ? 'wavy' : hairCoat(dog),
-    colour: colour ?? dog.colour,
-    paint: colour ? undefined : paintCoat,
-  });
+function drawPiece(dog: Dog, strands: Strands, colour: string, paint?: () => void): void {
+  const pieces = bothSides(strands.split(';').map(dog.face.fit));
+  drawHair(dog, { pieces, coat: hairCoat(dog), colour, paint });
 }
 
 export function drawCheekHair(dog: Dog, paintCoat: () => void): void {
-  const { headHair, coat } = dog.look;
-  if (coat === 'hairless' || coat === 'curly') return;
-  if (headHair && ['tousled', 'fringe', 'parted', 'bow'].includes(headHair) && dog.look.beard) {
-    drawPiece(dog, CHEEK_HAIR, undefined, paintCoat);
+  const { headHair, beard, coat } = dog.look;
+  if (headHair && headHair !== 'forelock' && beard && coat !== 'curly') {
+    drawPiece(dog, CHEEK_HAIR, dog.colour, paintCoat);
   }
 }
 
-export function drawBeard(dog: Dog): void {
+export function drawBeard(dog: Dog, paintCoat: () => void): void {
   const { canvas, face, look, markings } = dog;
   if (!look.beard) return;
   const colour = markings.beard ?? muzzleColour(dog);
   const { moustache, chin } = BEARDS[look.beard];
   if (!has(dog, 'panting')) {
     drawPiece(dog, chin, darker(colour, 0.1));
-    canvas.fill([whole(face.fit('0 34, 11 38, 7 40.6, 0 40.6'))], INK, 0.72);
+    canvas.fill([stroke(face.fit('-12 38, 0 41, 12 38'), 2)], INK, 0.7);
   }
-  drawPiece(dog, moustache, colour);
-}
-
-function drawPompom(dog: Dog): void {
-  const { canvas, random, face, look } = dog;
-  const colour = dog.markings.headHair ?? lighter(dog.colour, 0.06);
-  const coat = look.coat === 'curly' ? 'curly' : 'fluffy';
-  const cloud = furry(random, whole(face.fit('0 -56, 22 -52, 38 -37, 39 -18, 22 -11, 0 -9')), coat);
-  canvas.fill([cloud.map(placed({ y: 2.2, scale: 0.96, scaleY: 1 }))], shadowOn(colour), 0.2);
-  canvas.fill([cloud], colour);
-  canvas.inside([cloud], () => {
-    const shaded = furry(random, face.fit('22 -60, 60 -50, 60 0, -30 -4, 14 -19, 28 -36'), coat);
-    canvas.fill([shaded], shadowOn(colour), 0.1);
-    paintGrain(dog, { area: boundsOf(cloud), coat, colour, flow: () => ({ x: 0, y: 1 }) });
+  drawPiece(dog, moustache, colour, () => {
+    paintCoat();
+    canvas.wash([whole(face.fit(BEARD_AREA))], colour, 1, 3.5);
   });
+  canvas.wash([stroke(face.fit('0 28, 0 35, 0 41'), 3)], INK, 0.4, 1);
 }
 
 function drawBow({ canvas, face }: Dog): void {
@@ -126,14 +91,19 @@ function drawBow({ canvas, face }: Dog): void {
 }
 
 export function drawHeadHair(dog: Dog, paintCoat: () => void): void {
-  const { look, markings } = dog;
+  const { look, face, markings } = dog;
   const style = look.headHair;
-  if (style === 'pompom') drawPompom(dog);
-  else if (style && style !== 'mop') drawPiece(dog, HEAD_HAIR[style], markings.headHair, paintCoat);
+  const colour = markings.headHair ?? dog.colour;
+  if (style === 'pompom' || style === 'dome') {
+    const coat = look.coat === 'curly' ? 'curly' : 'fluffy';
+    drawCloud(dog, whole(face.fit(CLOUDS[style])), coat, lighter(colour, 0.06));
+  } else if (style === 'crest' || style === 'tuft') drawPiece(dog, HEAD_HAIR[style], colour);
+  else if (style && style !== 'mop') drawPiece(dog, HEAD_HAIR[style], colour, paintCoat);
+  else if (style && look.coat !== 'curly') drawPiece(dog, HEAD_HAIR.tousled, colour, paintCoat);
+
   if (style === 'bow') {
-    drawPiece(dog, FOUNTAIN, markings.headHair ?? markings.blaze ?? dog.colour);
+    drawPiece(dog, FOUNTAIN, markings.blaze ?? colour);
     drawBow(dog);
   }
-  if (has(dog, 'brows'))
-    drawPiece(dog, BROW, markings.pips ?? markings.beard ?? lighter(dog.colour, 0.15));
+  if (has(dog, 'brows')) drawPiece(dog, BROW, markings.beard ?? lighter(dog.colour, 0.15));
 }

@@ -3,8 +3,8 @@ import { stroke } from '../drawing/curves';
 import { line, oval, pair, placed, whole } from '../drawing/geometry';
 import { INK, NOSE_COLOURS } from '../palette';
 import { has } from '../sitter';
-import { muzzleColour } from './coat';
-import { MUZZLES } from './face';
+import { muzzleOf } from './face';
+import { muzzleColour } from './markings';
 import type { Dog } from './types';
 
 /** The upper muzzle's right half, and the line of its lip from under the nose to the corner. */
@@ -22,8 +22,8 @@ const LIPS = {
     edge: '0 36.8, 6 40, 13 45, 19.5 41',
   },
   flat: {
-    outline: '0 2, 9 5, 16 16, 19.5 33, 18 43, 13 44, 7 38.4, 0 35.6!',
-    edge: '0 35.4, 7 38.4, 13.5 44, 19 41',
+    outline: '0 2, 9 5, 16 16, 19.5 33, 18 41.5, 13 43, 7 39, 0 36.4!',
+    edge: '0 36.2, 7 39, 13.5 43, 19.4 39',
   },
 };
 
@@ -33,21 +33,24 @@ const OPEN_MOUTH = '0 30, 17 31, 22 29.5!, 17.5 41, 12 50.5, 6 54.5, 0 55.5';
 const TONGUE = '0 42.5, 6.5 42.5, 8.6 47, 8.2 54, 5 59, 0 60.4';
 const NOSE = whole(line('0 -0.7, 0.7 -0.62, 1 -0.14, 0.74 0.44, 0.3 0.7, 0 0.82'));
 
-function drawOpenMouth({ canvas, face }: Dog, jawColour: string): void {
+function drawOpenMouth(dog: Dog, jawColour: string): void {
+  const { canvas, face } = dog;
+  const flesh = has(dog, 'blueTongue') ? '#6C6690' : '#E8838C';
+  const groove = mix(flesh, '#601424', 0.45);
   const tongue = whole(face.fit(TONGUE));
   canvas.fill([whole(face.fit(OPEN_JAW))], jawColour);
   canvas.fill([whole(face.fit(OPEN_MOUTH))], '#33151B');
 
-  canvas.fill([tongue], '#E8838C');
+  canvas.fill([tongue], flesh);
   canvas.inside([tongue], () => {
-    canvas.fill([whole(face.fit('0 40, 12 40, 10 47, 0 46'))], '#A8434F', 0.55);
-    canvas.fill([stroke(face.fit('0 42, 0 49, 0 56'), 1.1)], '#B9505F');
+    canvas.fill([whole(face.fit('0 40, 12 40, 10 47, 0 46'))], groove, 0.6);
+    canvas.fill([stroke(face.fit('0 42, 0 49, 0 56'), 1.1)], groove);
   });
 }
 
 export function drawMuzzle(dog: Dog, paintCoat: () => void): void {
   const { canvas, face, look } = dog;
-  const { lips } = MUZZLES[look.muzzle];
+  const { lips } = muzzleOf(look);
   const colour = muzzleColour(dog);
   const shadow = shadowOn(colour);
   const lineColour = isDark(colour) ? '#09070B' : mix(darker(colour, 0.7), INK, 0.65);
@@ -64,23 +67,23 @@ export function drawMuzzle(dog: Dog, paintCoat: () => void): void {
     canvas.fill([whole(face.fit('0 35, 6 37, 10.5 42!, 5.5 39.6, 0 38.8'))], '#43292E');
     canvas.fill([stroke(face.fit('-8 47, 0 49.6, 8 47'), 1.2)], shadow, 0.3);
   }
-  canvas.fill(strokes('15 16, 20 28, 20.5 37, 17 43', 2.6), shadow, 0.2);
+  if (look.skull !== 'egg') canvas.fill(strokes('15 16, 20 28, 20.5 37, 17 43', 2.6), shadow, 0.2);
   canvas.inside([muzzle], () => {
     paintCoat();
     if (isDark(colour)) {
-      canvas.softly(2, () => canvas.fill(strokes('9 24, 14 31, 12 38', 7), lightOn(colour), 0.2));
+      canvas.wash(strokes('9 24, 14 31, 12 38', 7), lightOn(colour), 0.24, 2);
     }
-    canvas.softly(1.6, () => canvas.fill([whole(face.fit('0 30, 4 34, 8 41, 0 42'))], INK, 0.16));
+    canvas.wash([whole(face.fit('0 30, 4 34, 8 41, 0 42'))], INK, 0.16, 1.6);
   });
   canvas.fill(strokes(LIPS[lips].edge, 1.7), lineColour);
   canvas.fill([stroke(face.fit(`0 26, 0 33, 0 ${lips === 'flat' ? 37.5 : 40}`), 1.5)], lineColour);
-  if (lips === 'flat' || lips === 'hanging') {
+  if (!look.beard && (lips === 'flat' || look.muzzle === 'blunt')) {
     const roll = face.fit(
       lips === 'flat' ? '-17 22, -10 5, 0 -1, 10 5, 17 22' : '-11 14, 0 8, 11 14',
     );
-    canvas.fill([stroke(roll, 2)], lineColour, 0.45);
+    canvas.fill([stroke(roll, 1.8)], lineColour, 0.34);
   }
-  if (has(dog, 'underbite'))
+  if (has(dog, 'underbite') && look.muzzle === 'pushed')
     canvas.fill(pair(face.fit('4.2 39.4!, 5.4 36.8!, 6.2 40.2!')), '#FFFBF2');
   const pores = face.fit('9 35, 12 33.4, 12.4 36.8, 15 34.8');
   canvas.fill(

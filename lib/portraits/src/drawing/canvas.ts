@@ -51,11 +51,15 @@ export class Canvas {
     this.markup += `<g clip-path="url(#${id})"><g opacity=".999">${content}</g></g>`;
   }
 
-  softly(radius: number, draw: () => void): void {
-    const area = `filterUnits="userSpaceOnUse" x="${fine(-70)}" y="${fine(-70)}" width="${fine(140)}" height="${fine(160)}"`;
+  /** A fill whose edge is blurred over about `radius`. */
+  wash(outlines: Line[], colour: string, opacity: number, radius: number): void {
+    const { left, right, top, bottom } = boundsOf(outlines.flat().map(this.warp));
+    const reach = radius * 3 + 2;
+    const corner = `x="${fine(left - reach)}" y="${fine(top - reach)}"`;
+    const size = `width="${fine(right - left + reach * 2)}" height="${fine(bottom - top + reach * 2)}"`;
     const blur = `<feGaussianBlur stdDeviation="${fine(radius)}" color-interpolation-filters="sRGB"/>`;
-    const id = this.define('filter', area, blur);
-    const content = this.capture(draw);
+    const id = this.define('filter', `filterUnits="userSpaceOnUse" ${corner} ${size}`, blur);
+    const content = this.capture(() => this.fill(outlines, colour, opacity));
     this.markup += `<g filter="url(#${id})">${content}</g>`;
   }
 

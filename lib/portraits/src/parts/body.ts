@@ -1,5 +1,5 @@
 import type { Look } from '@petbreed/catalog';
-import { darker, isDark, lightOn, mix, shadowOn } from '../drawing/colour';
+import { darker, isDark, lightOn, shadowOn } from '../drawing/colour';
 import { stroke } from '../drawing/curves';
 import {
   blend,
@@ -10,33 +10,34 @@ import {
   pair,
   placed,
   ramp,
-  times,
   whole,
   type Bounds,
   type Line,
   type Point,
 } from '../drawing/geometry';
-import { scatter } from '../drawing/random';
+
 import { has, type Sitter } from '../sitter';
-import { furry, isSleek, paintGrain } from './fur';
-import { blot, paintOverPatterns, paintUnderPatterns } from './patterns';
+import { furry, isSleek } from './fur';
+import { downwards, paintGrain } from './grain';
+import { bothSides, drawHair, tier } from './hair';
+import { paintOverPatterns, paintRosettes, paintUnderPatterns } from './patterns';
 
 /** Half widths of the neck and the shoulders, as shares of the head's. */
 const BUILDS: Record<Look['build'], [number, number]> = {
-  slim: [0.6, 1.12],
-  light: [0.72, 1.3],
-  medium: [0.84, 1.46],
-  sturdy: [0.96, 1.62],
-  massive: [1.08, 1.8],
+  slim: [0.58, 1.04],
+  light: [0.69, 1.26],
+  medium: [0.78, 1.44],
+  sturdy: [0.86, 1.62],
+  massive: [0.95, 1.8],
 };
 
 // The standard body has a neck 30 wide and shoulders 60 wide, and leaves the picture at y = 100.
-const OUTLINE = '0 -8, 26 -4, 30 22, 33 46, 44 68, 56 86, 61 108, 61 130!, 0 130';
-const FULL_OUTLINE = '0 -8, 28 -6, 36 18, 43 42, 50 66, 57 86, 61 108, 61 130!, 0 130';
+const OUTLINE = '0 -8, 27 -4, 30 22, 32 46, 40 66, 54 83, 61 106, 61 130!, 0 130';
+const FULL_OUTLINE = '0 -8, 30 -6, 39 18, 45 42, 51 66, 57 86, 61 108, 61 130!, 0 130';
 const SADDLE = '44 44, 90 30!, 90 130!, 36 130!, 36 96, 32 68';
-const CHEST_SPOT = '4 96!, 13 85, 30 82!, 25 94, 14 100';
+const CHEST_SPOT = '4 99!, 11 88, 22 85, 32 84!, 26 96, 15 104';
 const BIBS = {
-  narrow: '0 40, 7 50, 9 72, 16 90, 11 108, 0 120',
+  narrow: '0 58!, 4 70, 7 82, 13 93, 9 108, 0 120',
   medium: '0 10, 17 20, 19 52, 25 78, 22 100, 0 124',
   wide: '0 10, 30 16, 34 46, 42 74, 38 104, 0 130',
 };
@@ -48,33 +49,31 @@ const THROAT_FOLDS = lines(
   '-30 58, -16 82, 3 91, 22 81, 33 60',
 );
 
+const NECKLACES = lines(
+  '38 34, 26 52, 10 60',
+  '44 50, 28 68, 3 77',
+  '50 64, 40 80, 26 90',
+  '28 84, 16 92, 2 94',
+  '58 78, 50 94, 38 106',
+);
+const CORDS = lines('0 20, 0 70, 0 125', '16 10, 26 60, 30 125', '30 0, 50 50, 62 120');
+
 interface Body {
   fit: (points: Line) => Line;
   area: Bounds;
   colour: string;
 }
 
-const downwards = ({ x }: Point) => direction({ x: 0, y: 0 }, { x: x * 0.004, y: 1 });
 const roundTheChest = ({ x }: Point) => direction({ x, y: 0 }, { x: 0, y: 34 });
 
-function paintStripes({ canvas, random, markings }: Sitter, { fit, area, colour }: Body): void {
-  if (markings.rosettes) {
-    const centres = scatter(random, area, 13);
-    const sized = centres.map((centre) => ({ centre, radius: 2.2 + Math.abs(centre.x) / 11 }));
-    const rings = sized.map(({ centre, radius }) => blot(random, centre, radius, 0.3));
-    const hearts = sized
-      .filter(({ radius }) => radius > 3.6)
-      .map(({ centre, radius }) => blot(random, { ...centre, y: centre.y - 1 }, radius * 0.6, 0.3));
-    canvas.fill(rings, markings.rosettes);
-    canvas.fill(hearts, darker(colour, 0.25));
-  } else if (markings.tabby && !markings.spots && !markings.points) {
-    const necklace = line('62 0, 40 14, 20 24, 2 27');
-    const bands = times(4, (row) => pair(fit(necklace.map(placed({ y: 22 + row * 19 }))))).flat();
-    const stripes = bands.map((band) =>
-      furry(random, stroke(band, random(4, 6)), 'fine', () => 0.4),
-    );
-    canvas.fill(stripes, markings.tabby, 0.72);
-  }
+/** A tabby's necklaces, broken as real ones are. */
+function paintStripes({ canvas, random, markings }: Sitter, { fit }: Body): void {
+  if (!markings.tabby || markings.spots || markings.rosettes) return;
+  const stripes = NECKLACES.flatMap((necklace) => pair(fit(necklace))).map((path) => {
+    const uneven = path.map(({ x, y }) => ({ x, y: y + random(-1.6, 1.6) }));
+    return furry(random, stroke(uneven, random(3, 5)), 'fine', () => 0.6);
+  });
+  canvas.fill(stripes, markings.tabby, 0.7);
 }
 
 function paintMarkings(sitter: Sitter, body: Body): void {
@@ -91,7 +90,8 @@ function paintMarkings(sitter: Sitter, body: Body): void {
   patch(pair(line(SADDLE)), markings.saddle);
   paintUnderPatterns(sitter, ground);
   paintStripes(sitter, body);
-  if (!markings.bib) patch(pair(line(CHEST_SPOT)), markings.tanPoints);
+  paintRosettes(sitter, ground);
+  if (!markings.bib && !markings.body) patch(pair(line(CHEST_SPOT)), markings.tanPoints);
   patch([whole(line(BIBS[look.bibWidth ?? 'medium']))], markings.bib);
   paintOverPatterns(sitter, ground);
   patch(
@@ -114,13 +114,23 @@ function paintForm(sitter: Sitter, { fit, area, colour }: Body): void {
   } else if (look.coat !== 'wiry' && look.coat !== 'curly') {
     for (const ruff of RUFFS) shade(fit(whole(line(ruff))), 0.06);
   }
-  if (has(sitter, 'folds') || has(sitter, 'dewlap') || look.coat === 'hairless') {
+  const loose = has(sitter, 'folds') || has(sitter, 'dewlap') || look.coat === 'hairless';
+  if (loose && isSleek(look.coat)) {
     const folds = THROAT_FOLDS.map((fold) => stroke(fit(fold), look.coat === 'hairless' ? 1.3 : 3));
     canvas.fill(folds, shadow, 0.26);
   }
-  paintGrain(sitter, { area, coat: look.coat, colour, flow: downwards });
+  paintGrain(sitter, {
+    area,
+    coat: look.coat,
+    colour: markings.bib ?? colour,
+    flow: downwards,
+    scale: 1,
+  });
   shade(fit(line(SHADED_SIDE)), 0.12);
-  shade(face.outline.map(face.turn).map(placed({ x: 3, y: 9, scale: 1.04, scaleY: 1.08 })), 0.22);
+  shade(
+    face.outline.map(face.turn).map(placed({ x: 3, y: 9, scale: 1.04, scaleY: 1.08 })),
+    isDark(colour) ? 0.36 : 0.24,
+  );
 }
 
 /** The neck and shoulders, down to where the picture ends and clear of its sides. */
@@ -130,7 +140,7 @@ export function drawBody(
 ): void {
   const { canvas, random, look, face, markings } = sitter;
   const [neck, shoulders] = BUILDS[look.build];
-  const shoulderWidth = Math.min(blend(face.width, 36, 0.6) * shoulders, halfWidth - 10);
+  const shoulderWidth = Math.min(blend(face.width, 36, 0.6) * shoulders, halfWidth - 14);
   const fit = (points: Line) =>
     points.map((point) => {
       const width = blend((face.width * neck) / 30, shoulderWidth / 60, ramp(point.y, 30, 110));
@@ -138,14 +148,19 @@ export function drawBody(
       const trail = 4 * ramp(point.y, 10, 100) * ramp(Math.abs(point.x), 0, 50);
       return { ...point, x: point.x * width + trail, y: (point.y * bottom) / 100 };
     });
-  const slender = isSleek(look.coat) || look.coat === 'wiry';
+  const slender = isSleek(look.coat) || look.coat === 'wiry' || look.coat === 'curly';
   const outline = furry(random, fit(whole(line(slender ? OUTLINE : FULL_OUTLINE))), look.coat);
   const colour = markings.body ?? sitter.colour;
   const body = { fit, colour, area: { ...boundsOf(outline), top: 10, bottom } };
 
-  canvas.fill([outline], mix(colour, shadowOn(colour), 0.04));
+  canvas.fill([outline], darker(colour, 0.07));
   canvas.inside([outline], () => {
     paintMarkings(sitter, body);
     paintForm(sitter, body);
   });
+  if (look.coat !== 'corded') return;
+  for (const start of [0.5, 0.3, 0]) {
+    const pieces = bothSides(tier(CORDS.map(fit), start, start + 0.5));
+    drawHair(sitter, { pieces, coat: look.coat, colour: darker(colour, 0.06) });
+  }
 }

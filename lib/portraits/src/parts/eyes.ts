@@ -33,9 +33,9 @@ function drawEye({ canvas, look, colour, markings }: Sitter, side: number): void
   // Without a paler lid, a dark eye is lost in a dark coat.
   if (isDark(surround)) {
     const lid = opening.map(placed({ scale: 1.4, y: 0.1 }));
-    canvas.softly(1, () => canvas.fill([lid], lightOn(surround), 0.26));
+    canvas.wash([lid], lightOn(surround), 0.28, 1);
   }
-  if (shape === 'drooping') canvas.fill([HAW.map(facing)], '#A85650');
+  if (shape === 'drooping') canvas.fill([HAW.map(facing)], '#96504A');
   canvas.fill([opening.map(placed({ scale: cat ? 1.13 : 1.18, y: -0.07 }))], INK);
   canvas.inside([opening], () => {
     const radius = cat ? 1.3 : 0.95;

@@ -1,4 +1,5 @@
-import { around, blend, line, ramp, type Line, type Warp } from '../drawing/geometry';
+import { around, blend, direction, line, ramp, type Line, type Warp } from '../drawing/geometry';
+import type { Ground } from './grain';
 
 /** Distances from the point between the eyes. Widths are half widths. */
 export interface Landmarks {
@@ -21,6 +22,13 @@ export interface Face extends Landmarks {
   /** Turns the face a little to one side, which shows the muzzle's length. */
   turn: Warp;
 }
+
+/** The head's hair lies away from the point between the eyes. */
+export const headGround = ({ width, crown, lipY }: Face): Ground => ({
+  area: { left: -width - 9, right: width + 9, top: -crown - 8, bottom: lipY + 4 },
+  scale: 0.62,
+  flow: (point) => direction({ x: 0, y: -1 }, point),
+});
 
 /** Straight lines between the stops, and a plain shift beyond them. */
 function stretch(value: number, from: number[], to: number[]): number {

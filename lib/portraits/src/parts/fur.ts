@@ -1,6 +1,6 @@
 import type { CoatTexture } from '@petbreed/catalog';
-import { lightOn, shadowOn } from '../drawing/colour';
-import { stroke, traced } from '../drawing/curves';
+
+import { traced } from '../drawing/curves';
 import {
   around,
   between,
@@ -9,12 +9,10 @@ import {
   distance,
   moved,
   normal,
-  type Bounds,
   type Line,
   type Point,
 } from '../drawing/geometry';
-import { scatter, type Random } from '../drawing/random';
-import type { Sitter } from '../sitter';
+import type { Random } from '../drawing/random';
 
 interface Tufts {
   spacing: number;
@@ -80,55 +78,4 @@ export function furry(
     start = end;
   }
   return result;
-}
-
-/** The length, width and spacing of the strokes that suggest each coat. */
-const GRAIN: Partial<Record<CoatTexture, [number, number, number]>> = {
-  plush: [5, 0.9, 11],
-  double: [9, 1.5, 9],
-  fluffy: [10, 1.5, 8.5],
-  long: [17, 2, 10],
-  silky: [28, 1.4, 9],
-  wavy: [16, 2.2, 9],
-  shaggy: [16, 1.8, 7.5],
-  wiry: [7, 1, 6],
-  curly: [6, 1.5, 7],
-  corded: [34, 1.6, 5],
-};
-
-function hairAt(random: Random, root: Point, way: Point, length: number, coat: CoatTexture): Line {
-  const across = { x: way.y, y: -way.x };
-  const step = (share: number, aside: number) =>
-    moved(moved(root, way, length * share), across, length * aside);
-  if (coat === 'curly') return [step(0, -0.4), step(0.45, -0.3), step(0.55, 0.2), step(0.15, 0.45)];
-  if (coat === 'wavy') return [root, step(0.33, 0.11), step(0.66, -0.11), step(1, 0.05)];
-  const stray = coat === 'silky' || coat === 'corded' ? 0.04 : 0.2;
-  return [root, step(0.5, Math.sign(root.x) * 0.07), step(1, random(-stray, stray))];
-}
-
-interface Grain {
-  area: Bounds;
-  coat: CoatTexture;
-  colour: string;
-  /** The way that the hair lies at a point, as a unit vector. */
-  flow: (point: Point) => Point;
-  scale?: number;
-}
-
-/** Light and dark strokes, translucent so that they suit any marking beneath. */
-export function paintGrain({ canvas, random }: Sitter, grain: Grain): void {
-  const { area, coat, colour, flow, scale = 1 } = grain;
-  const sizes = GRAIN[coat];
-  if (!sizes) return;
-  const [length, width, gap] = sizes;
-  const hairs = scatter(random, area, gap).map((root) => {
-    const way = flow({ x: root.x + random(-4, 4), y: root.y });
-    return stroke(
-      hairAt(random, root, way, length * scale * random(0.7, 1.2), coat),
-      width * scale,
-    );
-  });
-  const half = Math.floor(hairs.length * 0.55);
-  canvas.fill(hairs.slice(0, half), shadowOn(colour), 0.17);
-  canvas.fill(hairs.slice(half), lightOn(colour), 0.17);
 }

@@ -1,5 +1,5 @@
 import type { CoatTexture } from '@petbreed/catalog';
-import { isDark, lightness, lightOn, shadowOn } from '../drawing/colour';
+import { darker, isDark, lighter, lightness, lightOn, shadowOn } from '../drawing/colour';
 import { sampled, stroke } from '../drawing/curves';
 import {
   around,
@@ -15,7 +15,8 @@ import {
 } from '../drawing/geometry';
 import type { Random } from '../drawing/random';
 import type { Sitter } from '../sitter';
-import { furry, paintGrain } from './fur';
+import { furry } from './fur';
+import { downwards, paintGrain } from './grain';
 
 /** A piece of long hair, as a few guide strands from root to tip. Locks fill the gaps between. */
 export type Piece = Line[];
@@ -35,7 +36,7 @@ const LOCK_STYLES: Partial<Record<CoatTexture, LockStyle>> = {
   long: { width: 6, stray: 1.6, wave: 0.3 },
   wavy: { width: 6.4, stray: 2.4, wave: 1.9 },
   wiry: { width: 3.8, stray: 2.2, wave: 0 },
-  corded: { width: 4.6, stray: 1.4, wave: 0.6 },
+  corded: { width: 5, stray: 2.4, wave: 0.7 },
 };
 const STEPS = 7;
 
@@ -83,39 +84,56 @@ interface Hair {
   paint?: () => void;
 }
 
+/** Each cord is drawn alone, with its own shadow, so that it stands clear of the next. */
+function drawCords({ canvas, random }: Sitter, strands: Line[], colour: string): void {
+  const shuffled = strands
+    .map((strand) => ({ strand, depth: random(0, 1) }))
+    .sort((a, b) => b.depth - a.depth);
+  for (const { strand, depth } of shuffled) {
+    canvas.fill([stroke(strand, 5.6, 'cord')], darker(colour, isDark(colour) ? 0.6 : 0.36));
+    canvas.fill([stroke(strand, 4, 'cord')], darker(lighter(colour, 0.16), depth * 0.2));
+  }
+}
+
 export function drawHair(sitter: Sitter, { pieces, coat, colour, paint }: Hair): void {
   const { canvas, random } = sitter;
   const style = LOCK_STYLES[coat] ?? SHAGGY;
-  const shadow = shadowOn(colour);
-  const lay = (outlines: Line[], shadowOpacity: number, detail?: () => void) => {
-    canvas.warped(placed({ x: 0.4, y: 1.2 }), () => canvas.fill(outlines, shadow, shadowOpacity));
-    canvas.inside(outlines, () => {
-      if (paint) paint();
-      else canvas.fill(outlines, colour);
-      detail?.();
-    });
-  };
-
-  if (coat === 'curly') {
-    const clouds = pieces.map((piece) => furry(random, spanOf(piece, 0.9), coat));
-    const area = boundsOf(clouds.flat());
-    lay(clouds, 0.2, () =>
-      paintGrain(sitter, { area, coat, colour, flow: () => ({ x: 0, y: 1 }) }),
-    );
+  const strands = pieces.flatMap((piece) => strandsOf(random, piece, style));
+  const spans = pieces.map((piece) => spanOf(piece, 0.7));
+  if (coat === 'corded') {
+    canvas.fill(spans, darker(colour, 0.3));
+    drawCords(sitter, strands, colour);
     return;
   }
 
-  const strands = pieces.flatMap((piece) => strandsOf(random, piece, style));
-  const profile = coat === 'corded' ? 'cord' : 'lock';
-  const locks = strands.map((strand) => stroke(strand, style.width, profile));
-  const spans = pieces.map((piece) => spanOf(piece, 0.7));
-  lay([...spans, ...locks], 0.22, () => {
-    const streaks = (share: number, width: number) =>
-      strands
-        .filter(() => random(0, 1) < share)
-        .map((strand) => stroke(strand.slice(Math.floor(random(0, 3))), width * random(0.6, 1.2)));
-    const corded = coat === 'corded';
-    canvas.fill(streaks(0.34, 2.2), lightOn(colour), lightness(colour) < 0.6 ? 0.17 : 0.3);
-    canvas.fill(streaks(corded ? 0.8 : 0.45, 1.3), shadow, corded || isDark(colour) ? 0.4 : 0.2);
+  const outlines = [...spans, ...strands.map((strand) => stroke(strand, style.width, 'lock'))];
+  const streaks = (share: number, width: number) =>
+    strands
+      .filter(() => random(0, 1) < share)
+      .map((strand) => stroke(strand.slice(Math.floor(random(0, 3))), width * random(0.6, 1.2)));
+  const guide = around(strands, 0);
+  const rising = around(guide, -1).y < around(guide, 0).y;
+  // The shadow falls beyond the tips, so that the roots show no seam.
+  canvas.warped(placed({ x: 0.3, y: rising ? -0.8 : 1.2 }), () =>
+    canvas.fill(outlines, shadowOn(colour), 0.22),
+  );
+  canvas.inside(outlines, () => {
+    if (paint) paint();
+    else canvas.fill(outlines, colour);
+    canvas.fill(streaks(0.34, 2.2), lightOn(colour), lightness(colour) < 0.6 ? 0.19 : 0.3);
+    canvas.fill(streaks(0.45, 1.3), shadowOn(colour), isDark(colour) ? 0.4 : 0.2);
+  });
+}
+
+/** A rounded mass of hair, such as a Poodle's topknot. */
+export function drawCloud(sitter: Sitter, outline: Line, coat: CoatTexture, colour: string): void {
+  const { canvas, random } = sitter;
+  const cloud = furry(random, outline, coat);
+  const area = boundsOf(cloud);
+  canvas.fill([cloud.map(placed({ y: 2, scale: 0.96, scaleY: 1 }))], shadowOn(colour), 0.2);
+  canvas.fill([cloud], darker(colour, 0.12));
+  canvas.inside([cloud], () => {
+    canvas.fill([furry(random, outline.map(placed({ x: -5, y: -4 })), coat)], colour);
+    paintGrain(sitter, { area, coat, colour, flow: downwards, scale: 0.9 });
   });
 }

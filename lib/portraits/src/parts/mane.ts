@@ -1,7 +1,8 @@
 import { darker, lighter, lightness } from '../drawing/colour';
 import { boundsOf, direction, whole, type Point } from '../drawing/geometry';
 import type { Sitter } from '../sitter';
-import { furry, paintGrain } from './fur';
+import { furry } from './fur';
+import { paintGrain } from './grain';
 
 const outwards = (point: Point) => direction({ x: 0, y: -6 }, point);
 
@@ -12,11 +13,18 @@ export function drawMane(sitter: Sitter, rings: string[]): void {
   rings.forEach((ring, depth) => {
     const outline = furry(random, whole(face.fit(ring)), look.coat);
     const pale = lightness(coat) > 0.85 ? darker(coat, 0.03) : lighter(coat, 0.14);
-    const colour = depth === 0 ? pale : darker(coat, 0.12);
+    const inner = markings.mane && look.species === 'dog' ? sitter.colour : coat;
+    const colour = depth === 0 ? pale : darker(inner, 0.14);
     canvas.fill([outline.map((point) => ({ ...point, y: point.y + 3 }))], darker(coat, 0.7), 0.16);
     canvas.fill([outline], colour);
     canvas.inside([outline], () => {
-      paintGrain(sitter, { area: boundsOf(outline), coat: look.coat, colour, flow: outwards });
+      paintGrain(sitter, {
+        area: boundsOf(outline),
+        coat: look.coat,
+        colour,
+        flow: outwards,
+        scale: 1,
+      });
     });
   });
 }

@@ -1,6 +1,6 @@
 import { darker, isDark, lighter, mix } from '../drawing/colour';
 import { stroke } from '../drawing/curves';
-import { line, lines, placed, ramp, type Line, type Warp } from '../drawing/geometry';
+import { boundsOf, line, lines, placed, ramp, type Line, type Warp } from '../drawing/geometry';
 import type { Sitter } from '../sitter';
 import { furry, isSleek } from './fur';
 
@@ -28,10 +28,10 @@ export function uprightPlace({ look, face }: Sitter): Warp {
   const degrees = DEGREES[look.earSet ?? 'medium'];
   const size = EAR_SCALES[look.earSize ?? 'medium'];
   return placed({
-    x: face.width * (0.56 + degrees * 0.0042),
-    y: -face.crown * (0.82 - degrees * 0.0052),
+    x: face.width * (0.6 + degrees * 0.0036),
+    y: boundsOf(face.outline).top * (0.82 - degrees * 0.0052),
     degrees,
-    scale: size ** 0.72 * Math.min(1, face.width / 33),
+    scale: size ** 0.72 * Math.min(1, face.width / 34),
     scaleY: size,
   });
 }
