@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Thumbnail } from '@/components/photo/Thumbnail';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Touchable } from '@/components/ui/Touchable';
@@ -11,8 +12,6 @@ import { themedStyles } from '@/hooks/layout/useTheme';
 import { petRoutes } from '@/lib/petRoutes';
 import type { Pet } from '@/lib/storedFormat';
 
-import { PetPhoto } from './PetPhoto';
-
 export const PetCard = memo(function PetCard({ pet, today }: { pet: Pet; today: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -20,7 +19,7 @@ export const PetCard = memo(function PetCard({ pet, today }: { pet: Pet; today: 
   return (
     <Touchable onPress={() => router.navigate(petRoutes.profile(pet.id))} style={styles.fill}>
       <Card flush style={styles.fill}>
-        <PetPhoto pet={pet} artSize={96} style={styles.photo} />
+        <Thumbnail of={pet} style={styles.photo} />
         <View style={styles.texts}>
           <AppText variant="row" numberOfLines={2}>
             {pet.name}

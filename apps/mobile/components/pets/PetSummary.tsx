@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Thumbnail } from '@/components/photo/Thumbnail';
 import { AppText } from '@/components/ui/AppText';
 import { Card, Divider } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/Row';
@@ -9,8 +10,6 @@ import { useRoom } from '@/hooks/layout/useRoom';
 import { useToday } from '@/hooks/care/useNow';
 import { themedStyles } from '@/hooks/layout/useTheme';
 import type { Pet } from '@/lib/storedFormat';
-
-import { PetPhoto } from './PetPhoto';
 
 function Figure({ label, value }: { label: string; value: string | undefined }) {
   const { t } = useTranslation();
@@ -33,7 +32,7 @@ export function PetSummary({ pet, weightKg }: { pet: Pet; weightKg: number | und
   const today = useToday();
   return (
     <Card flush style={!useRoom().largeText && styles.sideBySide}>
-      <PetPhoto pet={pet} artSize={96} style={styles.photo} />
+      <Thumbnail of={pet} style={styles.photo} />
       <View style={styles.figures}>
         <Figure label={t('pets.profile.age')} value={text.age(pet, today)} />
         <Divider />

@@ -5,7 +5,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PetAvatar } from '@/components/pets/PetPhoto';
+import { Thumbnail } from '@/components/photo/Thumbnail';
 import { AppText } from '@/components/ui/AppText';
 import { Card, Divider } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -32,7 +32,7 @@ export const TipCard = memo(function TipCard({ pet, today }: { pet: Pet; today: 
   return (
     <Card flush>
       <Row
-        leading={<PetAvatar pet={pet} size={44} />}
+        leading={<Thumbnail of={pet} size={44} round />}
         title={pet.name}
         subtitle={dotted(text.breed(pet), text.age(pet, today))}
         onPress={() => router.navigate(petRoutes.profile(pet.id))}
