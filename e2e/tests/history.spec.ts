@@ -28,7 +28,7 @@ test('an empty History leads back to Identify', async ({ page }) => {
 
 test('rows show photo, breed and date, and reopening makes no duplicate', async ({ page }) => {
   await openApp(page, '/history', await pastResults(3));
-  await expect(rows(page)).toContainText([/Beagle.*Mar 1[56], 2026/s, /Pug/, /Boxer/]);
+  await expect(rows(page)).toContainText([/Beagle.*1[56] Mar 2026/s, /Pug/, /Boxer/]);
   await expect(rows(page).locator('img')).toHaveCount(3);
   await expectAccessible(page);
 
@@ -65,7 +65,7 @@ test('only a match is titled with a breed, which is named in the user’s langua
   const start = await pastResults(3);
   const [match, mix, unsure] = start.records.identifications;
   match.candidates = [
-    { breedId: 'german-shepherd-dog', name: 'German Shepherd Dog', confidence: 0.9 },
+    { breedId: 'german-shepherd', name: 'German Shepherd', confidence: 0.9 },
   ];
   mix.candidates = [{ breedId: null, name: 'Mixed Breed', confidence: 0.7 }, ...mix.candidates];
   unsure.candidates[0].confidence = 0.27;

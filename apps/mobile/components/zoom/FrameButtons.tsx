@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 
@@ -35,17 +34,24 @@ const GROUPS = [
 export function FrameButtons({ region, onChange }: FrameControl) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { row, column } = placeOf(region);
-  const position = t('identify.zoom.position', {
-    place: t(`identify.zoom.places.${row}.${column}`),
-    percent: Math.round(region.width * region.height * 100),
-  });
-  useEffect(() => AccessibilityInfo.announceForAccessibility(position), [position]);
+
+  function describe(frame: Region) {
+    const { row, column } = placeOf(frame);
+    return t('identify.zoom.position', {
+      place: t(`identify.zoom.places.${row}.${column}`),
+      percent: Math.round(frame.width * frame.height * 100),
+    });
+  }
+
+  function change(frame: Region) {
+    onChange(frame);
+    AccessibilityInfo.announceForAccessibility(describe(frame));
+  }
 
   return (
     <>
       <AppText role="status" variant="caption" color="quiet" centered>
-        {position}
+        {describe(region)}
       </AppText>
       <View style={styles.groups}>
         {GROUPS.map((steps, index) => (
@@ -54,7 +60,7 @@ export function FrameButtons({ region, onChange }: FrameControl) {
               <Touchable
                 key={id}
                 aria-label={t(`identify.zoom.steps.${id}`)}
-                onPress={() => onChange(apply(region))}
+                onPress={() => change(apply(region))}
                 style={styles.step}
               >
                 <Icon name={icon} color="accent" />

@@ -22,7 +22,10 @@ export async function resizePhoto(uri: string, longEdge: number, region: Region)
     const context = open(ImageManipulator.manipulate(loaded.isAnimated ? uri : loaded));
     // Only a rendered image is sure to be measured upright, and in pixels.
     const crop = pixelsOf(region, open(await context.renderAsync()));
-    const image = open(await context.crop(crop).resize(fittedSize(crop, longEdge)).renderAsync());
+    const size = fittedSize(crop, longEdge);
+    context.crop(crop);
+    if (size.width < crop.width || size.height < crop.height) context.resize(size);
+    const image = open(await context.renderAsync());
     return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
   } finally {
     for (const object of opened) object.release();
