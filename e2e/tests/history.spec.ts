@@ -34,7 +34,7 @@ test('rows show photo, breed and date, and reopening makes no duplicate', async 
 
   await rows(page).nth(1).click();
   await expect(verdict(page)).toContainText('Pug');
-  await expect(page.getByText(/From History · Mar/)).toBeVisible();
+  await expect(page.getByText(/Identified on 1[56] Mar/)).toBeVisible();
   await button(page, 'Back').click();
   await expect(rows(page)).toHaveCount(3);
   expect(await storedRecords(page, 'identifications')).toHaveLength(3);
@@ -64,9 +64,7 @@ test('only a match is titled with a breed, which is named in the user’s langua
 }) => {
   const start = await pastResults(3);
   const [match, mix, unsure] = start.records.identifications;
-  match.candidates = [
-    { breedId: 'german-shepherd', name: 'German Shepherd', confidence: 0.9 },
-  ];
+  match.candidates = [{ breedId: 'german-shepherd', name: 'German Shepherd', confidence: 0.9 }];
   mix.candidates = [{ breedId: null, name: 'Mixed Breed', confidence: 0.7 }, ...mix.candidates];
   unsure.candidates[0].confidence = 0.27;
 

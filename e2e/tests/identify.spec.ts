@@ -134,6 +134,12 @@ test('a damaged file’s error is about that file, and goes with Discard', async
   await expect(alert).toHaveCount(0);
 });
 
+test('an answer that opens by itself is not announced as well', async ({ page }) => {
+  await identifyAs(page, REPLIES.match);
+  await expect(page.getByRole('switch')).toBeChecked();
+  expect(await page.getByText('Your result is ready').count()).toBe(0);
+});
+
 test.describe('an answer that comes while another tab is open', () => {
   const announcement = (page: Page) => page.getByText('Your result is ready: Beagle');
 

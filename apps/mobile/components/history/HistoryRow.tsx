@@ -62,7 +62,7 @@ export const HistoryRow = memo(function HistoryRow({ record }: { record: Identif
           role="link"
           title={text.title(record)}
           subtitle={summary ? `${summary}\n${date}` : date}
-          leading={<Thumbnail name={record.photoUri} size={largeText ? 40 : 56} />}
+          leading={<Thumbnail of={{ photoUri: record.photoUri }} size={largeText ? 40 : 56} />}
           trailing={largeText ? false : undefined}
           accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
           onAccessibilityAction={({ nativeEvent }) =>

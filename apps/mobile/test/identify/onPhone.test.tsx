@@ -82,6 +82,7 @@ test('a double tap takes one photo, whose result is announced with the disclaime
   );
   expect(storeRecords().identifications).toHaveLength(1);
   expect(photos.files.size).toBe(1);
+  expect(screen.queryByText(/Your result is ready/)).toBeNull();
   expect(jest.mocked(Haptics.notificationAsync).mock.calls).toEqual([['success']]);
 
   await press('Back');

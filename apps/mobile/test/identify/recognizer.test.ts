@@ -5,7 +5,6 @@ import NativeFormData from 'react-native/Libraries/Network/FormData';
 import { withDeadline } from '@/lib/recognizer/deadline';
 import { httpRecognizer } from '@/lib/recognizer/httpRecognizer';
 
-
 const photo = new File(Paths.document, 'pending.jpg');
 const identify = (uri = photo.uri) => httpRecognizer.identify(uri, new AbortController().signal);
 const answer = (status: number, body = '') =>
