@@ -35,7 +35,7 @@ async function openZoom(page: Page, firstReply: object = REPLIES.close, start = 
   await openApp(page, '/identify', start);
   await pickPhoto(page, await quarteredJpeg());
   await button(page, ZOOM).click();
-  await expect(button(page, SEND)).toBeVisible();
+  await expect(page.getByTestId('frame')).toBeVisible();
   await tapsResumed(page);
   await answerWith(page, REPLIES.match);
 }
@@ -232,7 +232,7 @@ test('an old result has no Zoom, and a link to it leads to Identify', async ({ p
 test('the frame and its buttons fit a small phone with 200% text', async ({ page }) => {
   await page.setViewportSize(SMALL_PHONE);
   await openZoom(page, REPLIES.none, { textScale: 2 });
-  for (const part of [page.getByTestId('frame'), button(page, /smaller/), button(page, SEND)]) {
+  for (const part of [page.getByTestId('frame'), button(page, /smaller/), button(page, 'Identify')]) {
     await expect(part).toBeInViewport({ ratio: 1 });
   }
 });

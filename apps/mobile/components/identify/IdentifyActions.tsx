@@ -23,7 +23,7 @@ export function IdentifyActions({ hasPhoto, failed, onSend, onPick }: IdentifyAc
     <>
       {hasPhoto && (
         <Button
-          label={failed ? t('common.retry') : t('identify.send')}
+          label={failed ? t('common.retry') : t(largeText ? 'identify.sendShort' : 'identify.send')}
           icon={failed ? 'refresh' : 'scan'}
           onPress={onSend}
         />

@@ -7,7 +7,7 @@ import { Art } from '@/components/ui/Art';
 import { useRoom } from '@/hooks/layout/useRoom';
 import { themedStyles } from '@/hooks/layout/useTheme';
 
-const ART = { smallest: 48, largest: 150 };
+const ART = { smallest: 24, largest: 150 };
 
 /** The empty viewfinder. Its drawing takes only the height that the words and buttons leave. */
 export function Invitation() {

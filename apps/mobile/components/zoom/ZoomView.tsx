@@ -19,25 +19,18 @@ export function ZoomView({ result }: { result: FreshResult }) {
   const { largeText } = useRoom();
   const { region, setRegion, progress, error, foundNothing, send, cancel } = useZoom(result);
   const frame = { region, onChange: setRegion, disabled: progress !== undefined };
-  const nothingFound = (
-    <Notice
-      tone="danger"
-      title={t('identify.zoom.nothing.title')}
-      message={t('identify.zoom.nothing.message')}
-    />
-  );
 
   return (
     <Screen back title={t(largeText ? 'identify.zoom.short' : 'identify.zoom.open')}>
-      <WithNotice notice={error ? <FailureNotice error={error} /> : foundNothing && nothingFound}>
-        <FramedPhoto photo={result.photo} {...frame} />
+      <WithNotice notice={error ? <FailureNotice error={error} /> : <Guidance foundNothing={foundNothing} />}>
+<FramedPhoto photo={result.photo} {...frame} />
         {progress ? (
           <Analysing progress={progress} onCancel={cancel} />
         ) : (
           <>
             <FrameButtons {...frame} />
             <Button
-              label={error ? t('common.retry') : t('identify.zoom.send')}
+              label={error ? t('common.retry') : t(largeText ? 'identify.sendShort' : 'identify.zoom.send')}
               icon={error ? 'refresh' : 'scan'}
               onPress={send}
             />
@@ -45,8 +38,14 @@ export function ZoomView({ result }: { result: FreshResult }) {
         )}
       </WithNotice>
       <AppText variant="caption" color="quiet" centered>
-        {t('identify.zoom.hint')}
+        {t('identify.zoom.effect')}
       </AppText>
     </Screen>
   );
+}
+
+function Guidance({ foundNothing }: { foundNothing: boolean }) {
+  const { t } = useTranslation();
+  if (!foundNothing) return <Notice icon="crop-outline" message={t('identify.zoom.hint')} />;
+  return <Notice tone="danger" title={t('identify.zoom.nothing.title')} message={t('identify.zoom.nothing.message')} />;
 }

@@ -3,7 +3,6 @@ import { pixelsOf, type Region } from '@/lib/rules/region';
 
 /** How much of its picture a file that was cut short may lack. The server allows the same. */
 const MOST_MISSING = 0.2;
-const SAMPLE = { width: 64, height: 64 };
 
 function canvasOf({ width, height }: Size) {
   const context = new OffscreenCanvas(width, height).getContext('2d');
@@ -11,23 +10,30 @@ function canvasOf({ width, height }: Size) {
   return context;
 }
 
-/** An image element shows as much of a cut file as there is, and leaves the rest transparent. */
+/**
+ * The part of a cut file that is there. An image element leaves the missing rows transparent, and
+ * they lie along any one side once the photo is upright.
+ */
 async function readCutFile(uri: string): Promise<ImageBitmap> {
   const image = await new Promise<HTMLImageElement>((resolve, reject) => {
     const element = new Image();
     Object.assign(element, { onload: () => resolve(element), onerror: reject, src: uri });
   });
-  const sample = canvasOf(SAMPLE);
-  sample.drawImage(image, 0, 0, SAMPLE.width, SAMPLE.height);
-  const alphas = sample
-    .getImageData(0, 0, SAMPLE.width, SAMPLE.height)
-    .data.filter((_, index) => index % 4 === 3);
-  if (alphas.filter((alpha) => alpha === 0).length > MOST_MISSING * alphas.length) {
+  const context = canvasOf(image);
+  context.drawImage(image, 0, 0);
+  const drawnAlong = (...line: [x: number, y: number, width: number, height: number]) => {
+    const drawn = [...context.getImageData(...line).data]
+      .filter((_, index) => index % 4 === 3)
+      .map((alpha) => alpha > 0);
+    const start = drawn.indexOf(true);
+    return { start, length: start < 0 ? 0 : drawn.lastIndexOf(true) + 1 - start };
+  };
+  const across = drawnAlong(0, image.height / 2, image.width, 1);
+  const down = drawnAlong(image.width / 2, 0, 1, image.height);
+  if (across.length * down.length < (1 - MOST_MISSING) * image.width * image.height) {
     throw new Error('Too much of the picture is missing.');
   }
-  const whole = canvasOf(image);
-  whole.drawImage(image, 0, 0);
-  return whole.canvas.transferToImageBitmap();
+  return createImageBitmap(context.canvas, across.start, down.start, across.length, down.length);
 }
 
 /**
