@@ -1,10 +1,10 @@
 // A browser's tabs share one storage. On a phone, nothing but this process touches it.
 
-/** Calls back when another tab has written to storage. */
+/** Calls back when another tab has changed the stored records. */
 export const onOtherTabWrite: (listener: () => void) => void = () => undefined;
 
 /** Tells other tabs that this one needs a photo. Returns the function that takes that back. */
-export const claimPhoto: (name: string) => () => Promise<void> = () => async () => undefined;
+export const claimPhoto: (name: string) => () => void = () => () => undefined;
 
 /** The names of the photos that any open tab needs. */
-export const claimedPhotos = async (): Promise<string[]> => [];
+export const claimedPhotos = (): string[] => [];

@@ -1,7 +1,7 @@
 import { speciesSchema } from '@petbreed/catalog';
 import { z } from 'zod';
 
-// These schemas are stored format version 1. They check shape only: limits on what may be typed
+// These schemas are stored format 2. They check shape only: limits on what may be typed
 // live with the forms, so that tightening one can never make a saved record unreadable.
 
 export const REMINDER_TYPES = [
@@ -34,6 +34,8 @@ const isoDate = z.iso.date();
 export const clockTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 /** A file name in the photo store, never a path: the iOS document path changes on update. */
 export const photoName = z.string().regex(/^[\w-]+\.jpg$/);
+/** The file beside a photo that holds it in full detail, for the gallery. No record names it. */
+export const fullSizeName = (name: string) => `full-${name}`;
 
 const petSchema = z.object({
   id,
@@ -66,7 +68,7 @@ const reminderSchema = z.object({
   type: z.enum(REMINDER_TYPES),
   title: z.string(),
   dueAt: timestamp,
-  /** The date of this turn, which `dueAt` no longer tells in another time zone. 0.1.0 had none. */
+  /** The date of this turn, which `dueAt` no longer tells in another time zone. Format 1 had none. */
   anchorDate: isoDate.optional(),
   /** The day of the month that was meant, which a short month must not move. */
   anchorDay: z.int().min(1).max(31),
@@ -129,6 +131,8 @@ export const collectionSchemas = {
   // A deletion is noted before it starts, so that the next launch can finish it.
   petsToDelete: z.object({ id }),
   photosToDelete: z.object({ id: photoName }),
+  /** Delete all data. */
+  erasures: z.object({ id: z.literal(ONLY) }),
 };
 
 export type Collection = keyof typeof collectionSchemas;
@@ -159,6 +163,7 @@ export const noRecords = (): Records => ({
   formDrafts: [],
   petsToDelete: [],
   photosToDelete: [],
+  erasures: [],
 });
 
 /** Replaces the records that share an id with a changed one, and appends the new ones. */

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import { createQueue } from '@/lib/queue';
+import { isStorageFull } from '@/lib/repository/types';
 import {
   noRecords,
   upsert,
@@ -12,7 +13,8 @@ import {
 import { services } from './services';
 
 export interface AppState extends Records {
-  status: 'loading' | 'ready' | 'failed' | 'newerFormat';
+  /** `erasing`: Delete all data stopped partway, and must be finished before anything else. */
+  status: 'loading' | 'ready' | 'failed' | 'newerFormat' | 'erasing';
   /** How many stored items could not be read. */
   unreadable: number;
 }
@@ -46,6 +48,10 @@ export async function remove(collection: Collection, ids: string[]) {
   await services.repository.remove(collection, ids);
   useAppStore.setState({ [collection]: kept });
 }
+
+/** For `catch`: runs `instead` if the write failed for want of room. */
+export const ifStorageFull = (instead: () => Promise<void>) => (error: unknown) =>
+  isStorageFull(error) ? instead() : Promise.reject(error);
 
 /** For tidying that follows a saved change: its failure loses nothing, and launch tries again. */
 export const bestEffort = (work: Promise<unknown>) =>

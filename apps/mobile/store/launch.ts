@@ -2,6 +2,7 @@ import { onOtherTabWrite } from '@/lib/otherTabs';
 import { NewerFormatError } from '@/lib/repository/types';
 
 import { bestEffort, inTurn, useAppStore } from './appStore';
+import { finishErasure } from './eraseAll';
 import { settlePendingPhoto } from './pendingPhoto';
 import { finishPetDeletions } from './pets';
 import { deleteNotedPhotos } from './photos';
@@ -10,6 +11,7 @@ import { services } from './services';
 async function readRecords(): Promise<boolean> {
   try {
     const { records, unreadable } = await services.repository.load();
+    if (records.erasures.length > 0) return await finishErasure();
     useAppStore.setState({ ...records, unreadable, status: 'ready' });
     return true;
   } catch (error) {

@@ -1,8 +1,8 @@
 import type { GrowthMoment } from '@/lib/storedFormat';
 
-import { find, inTurn, put, remove } from './appStore';
+import { find, ifStorageFull, inTurn, put, remove } from './appStore';
 import { requirePet } from './pets';
-import { droppingPhoto } from './photos';
+import { deletePhotos, droppingPhoto } from './photos';
 
 export const saveMoment = (moment: GrowthMoment) =>
   inTurn(() => {
@@ -14,4 +14,10 @@ export const saveMoment = (moment: GrowthMoment) =>
   });
 
 export const deleteMoment = (id: string) =>
-  inTurn(() => droppingPhoto(find('moments', id)?.photoUri, () => remove('moments', [id])));
+  inTurn(async () => {
+    const photo = find('moments', id)?.photoUri;
+    const removeMoment = () => remove('moments', [id]);
+    await droppingPhoto(photo, removeMoment).catch(
+      ifStorageFull(() => deletePhotos([photo]).then(removeMoment)),
+    );
+  });

@@ -2,11 +2,12 @@ import type { PetFields } from '@/lib/rules/forms/petForm';
 import { MAX_PETS } from '@/lib/rules/limits';
 import type { Pet } from '@/lib/storedFormat';
 
-import { all, bestEffort, find, inTurn, put, remove, useAppStore } from './appStore';
+import { all, bestEffort, find, ifStorageFull, inTurn, put, remove, useAppStore } from './appStore';
 import { linkIdentification } from './identifications';
 import { reconcileNotifications } from './notifications';
 import {
   deleteNotedPhotos,
+  deletePhotos,
   droppingPhoto,
   noteForDeletion,
   photoUriOf,
@@ -82,11 +83,20 @@ export async function finishPetDeletions() {
   }
 }
 
+/** With no room to note the deletion, the pet goes last, so that it can be asked for again. */
+async function deleteToFreeRoom(id: string) {
+  const moments = all('moments').filter(({ petId }) => petId === id);
+  await deletePhotos([find('pets', id), ...moments].map((record) => record?.photoUri));
+  await removeBelongings(id);
+  await remove('pets', [id]);
+}
+
 export async function deletePet(id: string) {
   await inTurn(async () => {
-    await put('petsToDelete', [{ id }]);
-    await noteForDeletion([find('pets', id)?.photoUri]);
-    await remove('pets', [id]);
+    await put('petsToDelete', [{ id }])
+      .then(() => noteForDeletion([find('pets', id)?.photoUri]))
+      .then(() => remove('pets', [id]))
+      .catch(ifStorageFull(() => deleteToFreeRoom(id)));
     await bestEffort(finishPetDeletions());
     await bestEffort(deleteNotedPhotos());
   });

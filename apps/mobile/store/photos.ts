@@ -1,6 +1,6 @@
 import { newId } from '@/lib/ids';
 import { claimedPhotos, claimPhoto } from '@/lib/otherTabs';
-import { upsert } from '@/lib/storedFormat';
+import { fullSizeName, upsert } from '@/lib/storedFormat';
 
 import { all, bestEffort, inTurn, put, remove, useAppStore } from './appStore';
 import { services } from './services';
@@ -25,14 +25,23 @@ export async function noteForDeletion(names: (string | null | undefined)[]) {
   );
 }
 
+/** Deletes these photos' files, whoever names them. */
+export async function deletePhotos(names: (string | null | undefined)[]) {
+  for (const name of names) {
+    if (!name) continue;
+    await services.photos.remove(fullSizeName(name));
+    await services.photos.remove(name);
+  }
+}
+
 export async function deleteNotedPhotos() {
   if (all('photosToDelete').length === 0) return;
-  const claimed = await claimedPhotos();
+  const claimed = claimedPhotos();
   const due = all('photosToDelete')
     .map(({ id }) => id)
     .filter((name) => !holds.includes(name) && !claimed.includes(name));
   const inUse = photosInUse();
-  for (const name of due) if (!inUse.has(name)) await services.photos.remove(name);
+  await deletePhotos(due.filter((name) => !inUse.has(name)));
   await remove('photosToDelete', due);
 }
 
@@ -68,12 +77,27 @@ export function holdPhoto(name: string) {
     if (!held) return;
     held = false;
     holds.splice(holds.indexOf(name), 1);
-    void bestEffort(inTurn(() => unclaim().then(deleteNotedPhotos)));
+    unclaim();
+    void bestEffort(inTurn(deleteNotedPhotos));
   };
 }
 
-/** Copies in a photo for a form. Unless a record names it by then, `release` deletes it. */
-export const borrowPhoto = (sourceUri: string) =>
-  inTurn(() => withPhotoCopy(sourceUri, async (name) => ({ name, release: holdPhoto(name) })));
+/**
+ * Copies in a photo for a form, with its full-size version if it is to have one. Unless a record
+ * names it by then, `release` deletes both.
+ */
+export const borrowPhoto = (sourceUri: string, fullSizeUri?: string) =>
+  inTurn(() =>
+    withPhotoCopy(sourceUri, async (name) => {
+      if (fullSizeUri) await services.photos.keep(fullSizeUri, fullSizeName(name));
+      return { name, release: holdPhoto(name) };
+    }),
+  );
 
 export const photoUriOf = (name: string) => services.photos.uriOf(name);
+
+/** The most detailed version that is stored. Only Growth's newer photos have a full-size one. */
+export async function fullSizeUriOf(name: string) {
+  const stored = await services.photos.list();
+  return photoUriOf(stored.includes(fullSizeName(name)) ? fullSizeName(name) : name);
+}

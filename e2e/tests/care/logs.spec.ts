@@ -144,7 +144,7 @@ test('a moment is added, saved to the gallery, edited and deleted with its photo
   await field(page, 'Caption').fill('First swim');
   await tap(page, 'Save');
   await tap(page, /First swim/);
-  expect(await storedPhotos(page)).toHaveLength(1);
+  expect(await storedPhotos(page)).toHaveLength(2);
   await tap(page, 'Delete moment');
   await tap(page, 'Delete');
   await expectHeading(page, 'No moments yet');

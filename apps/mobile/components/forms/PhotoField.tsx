@@ -15,11 +15,17 @@ import { useDelaySave } from './saveGate';
 
 const SIDE = 108;
 
-export function PhotoField({ fallback }: { fallback: ArtName }) {
+interface PhotoFieldProps {
+  fallback: ArtName;
+  /** The photo matters for its own sake: it is shown whole, and kept in full detail. */
+  keepsake?: boolean;
+}
+
+export function PhotoField({ fallback, keepsake = false }: PhotoFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const { name, choose, clear, preparing, problem } = usePhotoField();
+  const { name, choose, clear, preparing, problem } = usePhotoField(keepsake);
   const uri = useStoredPhoto(name);
   useDelaySave(preparing);
 
@@ -32,6 +38,7 @@ export function PhotoField({ fallback }: { fallback: ArtName }) {
             label={t('forms.photo')}
             fallback={fallback}
             fallbackSize={72}
+            fit={keepsake ? 'contain' : 'cover'}
             style={styles.photo}
           />
           {preparing && <ActivityIndicator color={colors.accent} style={styles.busy} />}

@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card, Divider } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Photo } from '@/components/ui/Photo';
 import { Row } from '@/components/ui/Row';
 import { Touchable } from '@/components/ui/Touchable';
+import { PhotoBackdrop, WholePhoto } from '@/components/ui/WholePhoto';
 import { useCareText } from '@/hooks/care/useCareText';
 import { useStoredPhoto } from '@/hooks/photo/useStoredPhoto';
 import { themedStyles } from '@/hooks/layout/useTheme';
@@ -47,7 +47,12 @@ export const MomentCard = memo(function MomentCard({ moment, last }: MomentCardP
             trailing={<Icon name="chevron-forward" size={18} />}
           />
           {caption !== '' && <AppText style={styles.caption}>{caption}</AppText>}
-          {photoUri && <Photo uri={uri} fallback="photos" fallbackSize={72} style={styles.photo} />}
+          {photoUri && (
+            <View>
+              <PhotoBackdrop uri={uri} />
+              <WholePhoto uri={uri} fallback="photos" style={styles.photo} />
+            </View>
+          )}
         </Touchable>
         {photoUri && (
           <>
@@ -77,5 +82,6 @@ const useStyles = themedStyles(({ colors, space }) => ({
   card: { flex: 1 },
   milestone: { borderColor: colors.accentEdge },
   caption: { marginHorizontal: space.lg, marginTop: -space.xs, marginBottom: space.md },
-  photo: { width: '100%', aspectRatio: 4 / 3 },
+  // Square, so that either shape gets the same room and no row moves as its photo loads.
+  photo: { width: '100%', aspectRatio: 1 },
 }));

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DateField } from '@/components/forms/DateField';
@@ -17,9 +17,11 @@ export function MomentEditor({ pet, id, saved }: EditorProps<GrowthMoment>) {
   const { t } = useTranslation();
   const today = useToday();
   const form = useForm({
-    resolver: zodResolver(momentForm(today)),
+    resolver: zodResolver(momentForm(today, saved?.date)),
     defaultValues: saved ?? { photoUri: null, caption: '', date: today, milestone: false },
   });
+  const date = useWatch({ control: form.control, name: 'date' });
+  const isBeforeBirth = pet.birthday !== null && date !== '' && date < pet.birthday;
 
   const deletion = saved && {
     label: t('growth.editor.delete'),
@@ -36,9 +38,14 @@ export function MomentEditor({ pet, id, saved }: EditorProps<GrowthMoment>) {
       onSave={(fields) => saveMoment({ ...fields, id, petId: pet.id })}
       deletion={deletion}
     >
-      <PhotoField fallback="photos" />
+      <PhotoField keepsake fallback="photos" />
       <TextField name="caption" label={t('growth.editor.caption')} multiline />
-      <DateField name="date" label={t('forms.date')} latest={today} />
+      <DateField
+        name="date"
+        label={t('forms.date')}
+        latest={today}
+        caution={isBeforeBirth && t('forms.beforeBirth', { name: pet.name })}
+      />
       <SwitchField
         name="milestone"
         icon="star-outline"

@@ -1,11 +1,11 @@
-import * as Linking from 'expo-linking';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { saveToGallery } from '@/lib/gallery';
+import { openSettingsAction } from '@/lib/openSettings';
 import { showToast } from '@/lib/toast';
-import { photoUriOf } from '@/store/photos';
+import { fullSizeUriOf } from '@/store/photos';
 
 export function SaveToGallery({ photoName }: { photoName: string }) {
   const { t } = useTranslation();
@@ -14,14 +14,10 @@ export function SaveToGallery({ photoName }: { photoName: string }) {
   async function save() {
     setBusy(true);
     try {
-      const outcome = await saveToGallery(await photoUriOf(photoName));
-      const action = {
-        label: t('common.openSettings'),
-        onPress: () => void Linking.openSettings(),
-      };
+      const outcome = await saveToGallery(await fullSizeUriOf(photoName));
       showToast(
         t(`growth.gallery.${outcome}`),
-        outcome === 'denied' ? { tone: 'error', action } : {},
+        outcome === 'denied' ? { tone: 'error', action: openSettingsAction() } : {},
       );
     } catch {
       showToast(t('growth.gallery.failed'), { tone: 'error' });

@@ -15,19 +15,32 @@ import type { FormDraft } from '@/lib/storedFormat';
 import { keepingDraft, takeResumedDraft } from '@/store/formDraft';
 import { borrowPhoto } from '@/store/photos';
 
+/** What screens draw: about as wide as a phone's screen. */
+const SHOWN_EDGE = 1024;
+const FULL_SIZE_EDGE = 4096;
+
+const borrowResized = (uri: string, fullSizeUri?: string) =>
+  withResizedPhoto(uri, SHOWN_EDGE, (shownUri) => borrowPhoto(shownUri, fullSizeUri));
+
+const borrowWithFullSize = (uri: string) =>
+  withResizedPhoto(uri, FULL_SIZE_EDGE, (fullSizeUri) => borrowResized(uri, fullSizeUri));
+
 /** The `photoUri` field of a form. A chosen photo is deleted again unless the form is saved. */
-export function usePhotoField() {
+export function usePhotoField(keepsFullSize: boolean) {
   const form = useFormContext<FormDraft['values']>();
   const { field } = useController<{ photoUri: string | null }>({ name: 'photoUri' });
   const { isSubmitted } = useFormState();
   const pathname = usePathname();
   const params = useLocalSearchParams<Record<string, string>>();
-  const releases = useRef<(() => void)[]>([]);
+  /** Undefined once the form has closed. */
+  const releases = useRef<(() => void)[]>(undefined);
   const [resumeProblem, setResumeProblem] = useState<PhotoProblem>();
 
   async function accept(temporaryUri: string) {
     try {
-      const { name, release } = await withResizedPhoto(temporaryUri, 1024, borrowPhoto);
+      const borrow = keepsFullSize ? borrowWithFullSize : borrowResized;
+      const { name, release } = await borrow(temporaryUri);
+      if (!releases.current) return release();
       releases.current.push(release);
       field.onChange(name);
       if (isSubmitted) void form.trigger();
@@ -49,8 +62,11 @@ export function usePhotoField() {
 
   useEffect(() => {
     resume().then(setResumeProblem, (error) => setResumeProblem(problemOf(error)));
-    const held = releases.current;
-    return () => held.forEach((release) => release());
+    releases.current = [];
+    return () => {
+      releases.current?.forEach((release) => release());
+      releases.current = undefined;
+    };
   }, []);
 
   function choose(source: PhotoSource) {

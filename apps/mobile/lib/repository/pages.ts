@@ -4,7 +4,8 @@ import { COLLECTIONS, collectionSchemas, type Collection } from '@/lib/storedFor
 
 import { NewerFormatError } from './types';
 
-const FORMAT = 1;
+/** Format 2 only adds to format 1, whose pages are read as they are. */
+const FORMAT = 2;
 export const KEY_PREFIX = 'petbreed/';
 /** Keeps a save's cost flat as the log grows, and the largest page far below Android's 2 MB row. */
 export const PAGE_SIZE = 50;
@@ -19,7 +20,7 @@ export interface Page {
 }
 
 const versioned = z.object({ format: z.number() });
-const envelope = z.object({ format: z.literal(FORMAT), records: z.array(z.unknown()) });
+const envelope = z.object({ format: z.literal([1, FORMAT]), records: z.array(z.unknown()) });
 
 export const pageKey = (collection: Collection, index: number) =>
   `${KEY_PREFIX}${collection}/${String(index).padStart(5, '0')}`;

@@ -27,3 +27,7 @@ export class NotLoadedError extends Error {
     super('Nothing can be written before the stored data has loaded.');
   }
 }
+
+/** AsyncStorage gives no code, only the words of SQLite, of iOS (error 640) or of the browser. */
+export const isStorageFull = (error: unknown) =>
+  /is full|Code=640|No space left|quota/i.test(String(error));

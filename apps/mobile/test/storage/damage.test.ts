@@ -57,7 +57,7 @@ test('storage that comes back empty deletes no photo', async () => {
 
 test('a newer format stops the load, and nothing can be written', async () => {
   const device = await createDevice(household);
-  device.storage.rows.set('petbreed/walks/00000', page([], 2));
+  device.storage.rows.set('petbreed/walks/00000', page([], 3));
   const before = new Map(device.storage.rows);
   await device.launch();
 

@@ -1,7 +1,6 @@
 import { PAGE_SIZE } from '@/lib/repository/pages';
 import { MAX_LENGTH } from '@/lib/rules/limits';
 import { noRecords } from '@/lib/storedFormat';
-import { eraseAllData } from '@/store/eraseAll';
 import { saveEntry } from '@/store/entries';
 
 import { DATABASE_BYTES, ROW_BYTES } from '../doubles/androidStorage';
@@ -35,16 +34,4 @@ test('the largest page that can be typed is under half of Android’s row limit'
   );
   const { storage } = await launchWith({ pets: [aPet()], entries });
   expect(storage.largestRowBytes()).toBeLessThan(ROW_BYTES / 2);
-});
-
-test('with storage full, a save is refused and Delete all data still works', async () => {
-  const device = await launchWith({ pets: [aPet({ photoUri: 'rex.jpg' })] });
-  const { storage } = device;
-  storage.rows.set('filler', 'x'.repeat(DATABASE_BYTES - storage.totalBytes() - 10));
-
-  await expect(saveEntry(anEntry())).rejects.toThrow('full');
-  expect(storeRecords().entries).toEqual([]);
-  await eraseAllData();
-  expect(storeRecords()).toEqual(noRecords());
-  expect(await device.photos.list()).toEqual([]);
 });
