@@ -38,8 +38,6 @@ test('breeds run A to Z, filter by species, and are found by alias, offline', as
     'Temperament',
     'Care tips',
   ]);
-  await expect(page.getByRole('img', { name: 'Drawing: French Bulldog' })).toBeVisible();
-  await expect(page.getByText(/A drawing of the typical look/)).toBeVisible();
   await expect(page.getByText(/Individuals differ/)).toBeVisible();
   await expectAccessible(page);
 });
@@ -91,6 +89,14 @@ test('in Spanish, names, order, aliases, text and links are Spanish', async ({ p
   await expect(page.getByText(/^Otros nombres: .*Lebrel inglés/)).not.toContainText('Racing');
   await page.getByRole('link', { name: 'galgo italiano', exact: true }).click();
   await expect(title(page, 'Galgo italiano')).toBeVisible();
+});
+
+test('an article opens with its portrait, marked as a drawing', async ({ page }) => {
+  await openApp(page, '/breed/french-bulldog');
+  const portrait = page.getByRole('img', { name: 'Drawing: French Bulldog' });
+  await expect(portrait).toHaveAttribute('src', /french-bulldog/);
+  await expect(page.getByText(/A drawing of the typical look/)).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('an article uses the chosen unit', async ({ page }) => {
