@@ -86,7 +86,7 @@ test('a mix in second place is a candidate like any other', async ({ page }) => 
 test('a Domestic cat is called the everyday house cat', async ({ page }) => {
   await identifyAs(page, REPLIES.houseCat);
   await expect(verdict(page)).toContainText(
-    /Everyday house cat.*96%.*Domestic Shorthair: not a pedigree/,
+    /Everyday house cat.*96%.*Domestic Shorthair, not a pedigree/,
   );
 });
 

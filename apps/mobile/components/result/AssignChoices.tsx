@@ -2,7 +2,7 @@ import type { Species } from '@petbreed/catalog';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PetAvatar } from '@/components/pets/PetPhoto';
+import { Thumbnail } from '@/components/photo/Thumbnail';
 import { BreedPortrait } from '@/components/portrait/BreedPortrait';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -60,7 +60,7 @@ export function PetChoices({ pets, chosenId, onChoose }: PetChoicesProps) {
           key={pet.id}
           title={pet.name}
           subtitle={petText.breed(pet)}
-          picture={<PetAvatar pet={pet} size={PICTURE_SIZE} />}
+          picture={<Thumbnail of={pet} size={PICTURE_SIZE} round />}
           chosen={pet.id === chosenId}
           onPress={() => onChoose(pet.id)}
         />

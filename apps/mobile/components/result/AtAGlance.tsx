@@ -23,7 +23,9 @@ export function AtAGlance({ verdict }: { verdict: SureVerdict }) {
   if (verdict.kind === 'mix')
     return (
       <ArticleCard title={t('result.mix.about')} article={mixedBreed}>
-        <AppText>{t(verdict.listed.length > 0 ? 'result.mix.looks' : 'result.mix.noBreed')}</AppText>
+        <AppText>
+          {t(verdict.listed.length > 0 ? 'result.mix.looks' : 'result.mix.noBreed')}
+        </AppText>
       </ArticleCard>
     );
   if (!breed) return <Notice icon="book-outline" message={t('result.noArticle.long')} />;

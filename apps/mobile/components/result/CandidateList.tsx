@@ -16,8 +16,6 @@ import { articleOf, isHouseCat } from '@/lib/rules/candidates';
 import { percentOf, type NamedVerdict } from '@/lib/rules/verdict';
 import type { Candidate } from '@/lib/storedFormat';
 
-import { ResemblanceBar } from './ResemblanceBar';
-
 const PORTRAIT_SIZE = 52;
 
 interface CandidateListProps {
@@ -56,13 +54,8 @@ function CandidateRow({ candidate, species }: { candidate: Candidate; species: S
   const { largeText } = useRoom();
   const article = articleOf(candidate);
   const percent = percentOf(candidate);
-  const note = [
-    text.resemblance(percent),
-    isHouseCat(candidate) && t('result.houseCat.note'),
-    !article && t('result.noArticle.short'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const words = isHouseCat(candidate) ? t('result.houseCat.note') : text.resemblance(percent);
+  const note = article ? words : `${words} · ${t('result.noArticle.short')}`;
 
   const picture = article ? (
     <BreedPortrait breedId={candidate.breedId} species={species} size={PORTRAIT_SIZE} />
@@ -74,19 +67,14 @@ function CandidateRow({ candidate, species }: { candidate: Candidate; species: S
   const content = (
     <>
       {!largeText && picture}
-      <View style={styles.details}>
-        <View style={largeText ? styles.stacked : styles.line}>
-          <AppText variant="row" style={styles.name}>
-            {text.name(candidate)}
-          </AppText>
-          <AppText variant="row">{text.percent(percent)}</AppText>
-        </View>
-        <ResemblanceBar percent={percent} />
+      <View style={[styles.details, largeText && styles.figureFirst]}>
+        <AppText variant="row">{text.name(candidate)}</AppText>
         <AppText variant="caption" color="quiet">
-          {note}
+          <AppText variant="row">{text.percent(percent)}</AppText>
+          {`  ${note}`}
         </AppText>
       </View>
-      <View style={styles.chevron}>{article && <Icon name="chevron-forward" size={18} />}</View>
+      {article && <Icon name="chevron-forward" size={18} />}
     </>
   );
 
@@ -119,9 +107,7 @@ const useStyles = themedStyles(({ space }) => ({
     paddingVertical: 6,
   },
   blank: { width: PORTRAIT_SIZE, alignItems: 'center' },
-  details: { flex: 1, gap: space.xs },
-  line: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
-  stacked: { flexDirection: 'column-reverse' },
-  name: { flexShrink: 1 },
-  chevron: { width: 18 },
+  details: { flex: 1, gap: 2 },
+  // Large text pushes all that follows a long name out of view.
+  figureFirst: { flexDirection: 'column-reverse' },
 }));

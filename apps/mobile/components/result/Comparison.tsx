@@ -9,21 +9,25 @@ import { themedStyles } from '@/hooks/layout/useTheme';
 import { useBreedText } from '@/hooks/useBreedText';
 import { differencesOf, type Difference, type Pair } from '@/lib/rules/differences';
 
+/** More would add little, and push the choice of pair off the screen. */
+const MOST_SHOWN = 5;
+
 /** Two breeds side by side, so that someone who can see the animal can judge. */
 export function Comparison({ pair }: { pair: Pair }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const textOf = useBreedText();
   const { largeText, short } = useRoom();
-  const differences = differencesOf(pair);
+  const portraitSize = largeText ? 64 : short ? 88 : 128;
+  const differences = differencesOf(pair).slice(0, MOST_SHOWN);
 
   return (
     <View testID="comparison" style={styles.comparison}>
       <View style={!largeText && styles.columns}>
         {pair.map((breed) => (
-          <View key={breed.id} style={[styles.breed, !largeText && styles.column]}>
-            <BreedPortrait breedId={breed.id} species={breed.species} size={short ? 88 : 120} />
-            <AppText variant="row" centered>
+          <View key={breed.id} style={[styles.breed, largeText ? styles.beside : styles.column]}>
+            <BreedPortrait breedId={breed.id} species={breed.species} size={portraitSize} />
+            <AppText variant="row" centered={!largeText} style={styles.name}>
               {textOf(breed).name}
             </AppText>
           </View>
@@ -89,5 +93,7 @@ const useStyles = themedStyles(({ colors, space }) => ({
   columns: { flexDirection: 'row', gap: space.lg },
   column: { flex: 1 },
   breed: { alignItems: 'center', gap: space.sm, paddingBottom: space.xs },
-  difference: { paddingVertical: 6, borderTopWidth: 1, borderColor: colors.hairline },
+  beside: { flexDirection: 'row' },
+  name: { flexShrink: 1 },
+  difference: { paddingVertical: space.sm, borderTopWidth: 1, borderColor: colors.hairline },
 }));

@@ -14,8 +14,6 @@ import { openBreed } from '@/lib/navigation';
 import { articleOf } from '@/lib/rules/candidates';
 import { isSure, type SureVerdict, type Verdict } from '@/lib/rules/verdict';
 
-import { ResemblanceBar } from './ResemblanceBar';
-
 const PORTRAIT_SIZE = 76;
 
 interface ResultHeroProps {
@@ -86,8 +84,8 @@ function Answer({ verdict }: { verdict: SureVerdict }) {
       ) : (
         <Headline verdict={verdict} />
       )}
-      <View style={styles.bar}>
-        <ResemblanceBar percent={percent} lead />
+      <View style={styles.track}>
+        <View style={[styles.fill, { width: `${percent}%` }]} />
       </View>
       <View accessible style={styles.score}>
         {!largeText && figure}
@@ -132,7 +130,7 @@ function SpeciesLabel({ species }: Pick<SureVerdict, 'species'>) {
   );
 }
 
-const useStyles = themedStyles(({ colors, space }) => ({
+const useStyles = themedStyles(({ colors, radius, space }) => ({
   verdict: { gap: space.xs, padding: space.lg, backgroundColor: colors.scrim },
   // It straddles the photo's edge, where the eye can go from one to the other.
   portrait: {
@@ -152,7 +150,8 @@ const useStyles = themedStyles(({ colors, space }) => ({
     marginVertical: -6,
     paddingVertical: 6,
   },
-  bar: { marginVertical: 6 },
+  track: { marginVertical: 6, borderRadius: radius.pill, backgroundColor: colors.track },
+  fill: { height: 6, borderRadius: radius.pill, backgroundColor: colors.accent },
   score: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   shrink: { flexShrink: 1 },
 }));

@@ -40,7 +40,11 @@ export function ShareButton(props: SharePictureProps) {
       <Sheet {...sheet.props} title={t('result.share.title')}>
         <SharePicture ref={picture} {...props} />
         {status === 'failed' && <Notice tone="danger" message={t('result.share.failed')} />}
-        <Button label={t(`result.share.${SHARE_ACTION}`)} busy={status === 'busy'} onPress={share} />
+        <Button
+          label={t(`result.share.${SHARE_ACTION}`)}
+          busy={status === 'busy'}
+          onPress={share}
+        />
       </Sheet>
     </>
   );

@@ -54,10 +54,10 @@ export function SharePicture({ verdict, photoUri, ref }: SharePictureProps & { r
                 </Print>
               )}
             </View>
-            <Print color="quiet">
-              {isSure(verdict) && `${text.resemblance(verdict.percent)} · `}
-              {text.caveat(verdict)}
-            </Print>
+            {isSure(verdict) && (
+              <Print variant="captionBold">{text.resemblance(verdict.percent)}</Print>
+            )}
+            <Print color="quiet">{text.caveat(verdict)}</Print>
           </View>
           {'listed' in verdict && verdict.listed.length > 0 && (
             <View style={styles.list}>
@@ -67,7 +67,11 @@ export function SharePicture({ verdict, photoUri, ref }: SharePictureProps & { r
               {verdict.listed.map((candidate) => (
                 <View key={candidate.name} style={styles.line}>
                   {articleOf(candidate) && (
-                    <BreedPortrait breedId={candidate.breedId} species={verdict.species} size={28} />
+                    <BreedPortrait
+                      breedId={candidate.breedId}
+                      species={verdict.species}
+                      size={28}
+                    />
                   )}
                   <Print variant="label" style={styles.grow}>
                     {text.name(candidate)}

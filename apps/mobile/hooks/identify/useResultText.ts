@@ -65,7 +65,7 @@ export function useResultText() {
   function listTitle(verdict: NamedVerdict) {
     if (verdict.kind === 'mix') return t('result.mix.resembles');
     if (verdict.kind === 'unsure') return t('result.looksMostLike');
-    return t(listsBest(verdict) ? 'result.houseCat.coats' : 'result.alsoLooksLike');
+    return t(listsBest(verdict) ? 'result.houseCat.inDetail' : 'result.alsoLooksLike');
   }
 
   const figure = (value: number) => `${percent(value)} · ${resemblance(value)}`;

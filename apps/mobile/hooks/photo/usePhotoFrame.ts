@@ -10,7 +10,7 @@ export interface PhotoFrame {
 }
 
 /** The most of the window's height that leaves the answer and the disclaimer in view. */
-const TALLEST = { normal: 0.36, short: 0.32, largeText: 0.18 };
+const TALLEST = { normal: 0.37, short: 0.32, largeText: 0.18 };
 /** Trimming this much looks better than slivers at the sides, and cannot lose the animal. */
 const HARMLESS_TRIM = 0.15;
 
