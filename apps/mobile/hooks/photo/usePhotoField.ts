@@ -53,15 +53,14 @@ export function usePhotoField(keepsFullSize: boolean) {
 
   const resume = useEffectEvent(async () => {
     const draft = takeResumedDraft(pathname);
-    if (!draft) return undefined;
+    if (!draft) return;
     // An unsaved photo went with the last run, so the form keeps the one that it opened with.
     form.reset({ ...draft.values, photoUri: field.value }, { keepDefaultValues: true });
     if (draft.photo.uri) await accept(draft.photo.uri);
-    return draft.photo.problem;
   });
 
   useEffect(() => {
-    resume().then(setResumeProblem, (error) => setResumeProblem(problemOf(error)));
+    resume().catch((error: unknown) => setResumeProblem(problemOf(error)));
     releases.current = [];
     return () => {
       releases.current?.forEach((release) => release());
