@@ -19,6 +19,8 @@ export async function expectAccessible(page: Page) {
     .evaluateAll(
       (controls, minimum) =>
         (controls as HTMLElement[])
+          // WCAG exempts a link within a sentence.
+          .filter((control) => getComputedStyle(control).display !== 'inline')
           .filter(
             ({ offsetWidth, offsetHeight }) =>
               offsetWidth > 0 && Math.min(offsetWidth, offsetHeight) < minimum,
