@@ -9,11 +9,10 @@ import {
   SERVER_PORT,
   SERVER_URL,
   skips,
+  STARTUP_MS,
   WEB_PORT,
   WEB_URL,
 } from './support/settings';
-
-const STARTUP_MS = 600_000;
 
 const exportApp = `node node_modules/expo/bin/cli export --platform web --output-dir "${EXPORT_DIR}"`;
 // The fonts are exported under a `.pnpm` folder.

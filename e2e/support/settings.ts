@@ -9,6 +9,8 @@ export const SERVER_PORT = WEB_PORT + 1;
 export const WEB_URL = `http://127.0.0.1:${WEB_PORT}`;
 export const SERVER_URL = `http://127.0.0.1:${SERVER_PORT}`;
 export const EXPORT_DIR = resolve(env.E2E_EXPORT_DIR ?? join(ROOT, 'apps/mobile/dist/e2e'));
+/** Time enough to download the model, or to bundle the app with empty caches. */
+export const STARTUP_MS = 600_000;
 
 /** `E2E_SKIP=export,server` reuses the last export, and leaves out the tests of the real model. */
 export const skips = (step: 'export' | 'server') =>

@@ -69,7 +69,7 @@ for (const reducedMotion of ['no-preference', 'reduce'] as const) {
 
     test('neither answers nor closes the sheet that it opens', async ({ page }) => {
       await openApp(page, '/pet/edit?recordId=rex', { records: { pets: [aPet()] } });
-      await button(page, /^Delete/).dblclick({ delay: 100 });
+      await button(page, /^Delete/).dblclick({ delay: 30 });
       await tapsResumed(page);
       await expect(button(page, 'Cancel')).toBeInViewport();
       expect(await storedRecords(page, 'pets')).toHaveLength(1);
@@ -81,8 +81,15 @@ for (const reducedMotion of ['no-preference', 'reduce'] as const) {
       // Save lies over the tab bar.
       const { x, y } = await centreOf(button(page, 'Save'));
       await page.mouse.click(x, y);
-      await page.waitForFunction(() => document.querySelector('[role=tab]')?.checkVisibility());
-      await page.mouse.click(x, y);
+      // From inside the page, so that a busy machine cannot make it late.
+      await page.waitForFunction(
+        ({ x, y }) => {
+          if (!document.querySelector('[role=tab]')?.checkVisibility()) return false;
+          (document.elementFromPoint(x, y) as HTMLElement).click();
+          return true;
+        },
+        { x, y },
+      );
       await tapsResumed(page);
       await expect(page.getByRole('tab', { selected: true })).toHaveText(/Today/);
     });
