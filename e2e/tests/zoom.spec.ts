@@ -81,7 +81,7 @@ test('a mouse frames a part, which is cut from the original and replaces the ans
   await expectFrame(page, [20, 20, 40, 40]);
   await drag(page, [40, 40], [99, 1]);
   await expectFrame(page, [60, 0, 40, 40]);
-  await button(page, SEND).dblclick();
+  await button(page, SEND).click();
 
   await expect(verdict(page)).toContainText('Beagle');
   // The stored copy has only 410 px across this part.
@@ -202,6 +202,16 @@ test('a failure, an empty frame and Cancel each leave the first answer', async (
   await expect.poll(() => storedPhotos(page)).toEqual([before[0].photoUri]);
 });
 
+test('a double tap does not land on Cancel', async ({ page }) => {
+  await openZoom(page);
+  const uploads: Route[] = [];
+  await interceptUploads(page, (route) => uploads.push(route));
+  await button(page, SEND).dblclick({ delay: 50 });
+  await expect.poll(() => uploads.length).toBe(1);
+  await uploads[0].fulfill({ json: REPLIES.match });
+  await expect(verdict(page)).toContainText('Beagle');
+});
+
 test('a photo that waited through a restart is cut from its stored copy', async ({ page }) => {
   await recordUploads(page);
   await interceptUploads(page, (route) => route.abort());
@@ -232,7 +242,11 @@ test('an old result has no Zoom, and a link to it leads to Identify', async ({ p
 test('the frame and its buttons fit a small phone with 200% text', async ({ page }) => {
   await page.setViewportSize(SMALL_PHONE);
   await openZoom(page, REPLIES.none, { textScale: 2 });
-  for (const part of [page.getByTestId('frame'), button(page, /smaller/), button(page, 'Identify')]) {
+  for (const part of [
+    page.getByTestId('frame'),
+    button(page, /smaller/),
+    button(page, 'Identify'),
+  ]) {
     await expect(part).toBeInViewport({ ratio: 1 });
   }
 });

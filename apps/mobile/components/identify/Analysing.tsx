@@ -14,7 +14,6 @@ export function Analysing({ progress, onCancel }: { progress: Progress; onCancel
   const status = t(`identify.progress.${progress}`);
   useEffect(() => AccessibilityInfo.announceForAccessibility(status), [status]);
 
-  // The status takes the place of Retry, so that a double tap on Retry cannot land on Cancel.
   return (
     <>
       <View role="status" style={styles.status}>

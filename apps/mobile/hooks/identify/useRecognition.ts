@@ -2,6 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import * as Haptics from 'expo-haptics';
 import { useEffect, useState } from 'react';
 
+import { pauseTaps } from '@/lib/taps';
 import type { Answer } from '@/store/identifications';
 
 const SLOW_AFTER_MS = 8000;
@@ -55,10 +56,12 @@ export function useRecognition<Subject>(
     error,
     start(subject: Subject, onAnswer?: (answer: Answer) => void) {
       if (client.isMutating({ mutationKey })) return;
+      // Cancel and the button that sends take each other's place.
+      pauseTaps();
       mutate({ subject, controller: new AbortController() }, { onSuccess: onAnswer });
     },
-    /** Aborts the request, or forgets how the last one ended. */
     cancel() {
+      pauseTaps();
       attempt?.controller.abort();
       reset();
     },

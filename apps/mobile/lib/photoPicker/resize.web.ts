@@ -4,8 +4,8 @@ import { pixelsOf, type Region } from '@/lib/rules/region';
 /** How much of its picture a file that was cut short may lack. The server allows the same. */
 const MOST_MISSING = 0.2;
 
-function canvasOf({ width, height }: Size) {
-  const context = new OffscreenCanvas(width, height).getContext('2d');
+function canvasOf({ width, height }: Size, settings?: CanvasRenderingContext2DSettings) {
+  const context = new OffscreenCanvas(width, height).getContext('2d', settings);
   if (!context) throw new Error('The browser gave no canvas to draw on.');
   return context;
 }
@@ -19,7 +19,7 @@ async function readCutFile(uri: string): Promise<ImageBitmap> {
     const element = new Image();
     Object.assign(element, { onload: () => resolve(element), onerror: reject, src: uri });
   });
-  const context = canvasOf(image);
+  const context = canvasOf(image, { willReadFrequently: true });
   context.drawImage(image, 0, 0);
   const drawnAlong = (...line: [x: number, y: number, width: number, height: number]) => {
     const drawn = [...context.getImageData(...line).data]
