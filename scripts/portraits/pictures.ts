@@ -6,8 +6,8 @@ import { BACKDROPS, drawPortrait } from '@petbreed/portraits';
 export const FOLDER = fileURLToPath(new URL('../../apps/mobile/assets/portraits', import.meta.url));
 export const INDEX_FILE = 'index.ts';
 
-/** Breed Detail's 200 points on a 3× screen. */
-export const PIXELS = 600;
+/** Enough for Breed Detail on a 3× screen. */
+export const PIXELS = 576;
 export const WEBP = { quality: 62, effort: 6, smartSubsample: true };
 
 export interface Picture {

@@ -58,6 +58,7 @@ export const markingSchema = z.enum([
   'flecks',
   'merle',
   'brindle',
+  'grizzle',
   'tabby',
   'rosettes',
   'ticked',

@@ -29,10 +29,10 @@ const HEAD_ROOM: Record<Look['build'], number> = {
 function framing({ look, face }: Sitter, head: Bounds) {
   const height = face.chinY - head.top;
   // Tall ears take some of the neck's room, or they would shrink the face.
-  const ears = -head.top - face.crown;
+  const ears = (-head.top - face.crown) * (look.build === 'slim' ? 0.55 : 0.8);
   const scale = Math.min(
     1.5,
-    (HEAD_ROOM[look.build] + ears * 0.8) / height,
+    (HEAD_ROOM[look.build] + ears) / height,
     (SIZE - MARGIN * 1.4) / (head.right - head.left),
   );
   const top = Math.max(MARGIN, (SIZE * 0.88 - height * scale) / 2);
@@ -61,7 +61,7 @@ export function drawPortrait(look: Look, seed: string): string {
   const body = new Canvas('body');
   drawBody(
     { ...sitter, canvas: body },
-    { bottom: (SIZE - y) / scale, halfWidth: SIZE / 2 / scale },
+    { bottom: (SIZE - y) / scale, halfWidth: Math.min(x, SIZE - x) / scale },
   );
 
   const backdrop = BACKDROPS[look.backdrop];

@@ -1,7 +1,6 @@
 import { isDark, lighter, lightOn, shadowOn } from '../drawing/colour';
-import { stroke } from '../drawing/curves';
 import { mirrored, oval, pair, whole, type Line } from '../drawing/geometry';
-import { headGround } from '../parts/face';
+import { headGround, twinStrokes } from '../parts/face';
 import { furry, isSleek } from '../parts/fur';
 import { paintGrain } from '../parts/grain';
 import { paintUnderPatterns } from '../parts/patterns';
@@ -46,29 +45,34 @@ function paintMarkings(cat: Cat): void {
   const { canvas, random, look, face, markings, colour } = cat;
   const patch = (outlines: Line[], paint?: string, opacity = 1) => {
     if (!paint) return;
-    const edged = outlines.map((outline) => furry(random, outline, 'fine', () => 0.4));
+    const edged = outlines.map((outline) =>
+      furry(random, outline, 'fine', () => (isSleek(look.coat) ? 0.4 : 1)),
+    );
     canvas.fill(edged, paint, opacity);
   };
   const shading = (outline: Line, paint: string | undefined, opacity: number) => {
     if (paint) canvas.wash([outline], paint, opacity, 4.5);
   };
-  const stripes = (paths: string[], width: number) =>
-    paths.flatMap((path) => pair(stroke(face.fit(path), width)));
   const points = whole(face.fit(POINTS));
 
   shading(whole(face.fit(CAP)), markings.cap ?? markings.ticked, 0.4);
   paintUnderPatterns(cat, headGround(face));
   shading(whole(face.fit(CROWN)), markings.points, 0.26);
-  shading(points, markings.points, 1);
+  shading(points, markings.points ?? markings.mask, 1);
   shading(whole(face.fit('0 2, 10 10, 15 26, 0 36')), markings.points, 1);
   if (markings.tabby ?? markings.ticked) {
     const rings = pair(oval({ x: face.eyeX, y: 0.6 }, face.eyeSize + 3.4, face.eyeSize + 2, -18));
     canvas.wash(rings, lighter(colour, 0.65), 0.85, 0.8);
   }
-  patch(stripes([...BROW_STRIPES, ...CHEEK_STRIPES], 2.6), markings.tabby, 0.88);
+  if (markings.tabby) canvas.wash(twinStrokes(face, BROW_STRIPES, 6), markings.tabby, 0.25, 2);
+  patch(
+    twinStrokes(face, [...BROW_STRIPES, ...CHEEK_STRIPES], 2.6),
+    markings.tabby,
+    isSleek(look.coat) ? 0.85 : 0.68,
+  );
   if (markings.ticked) {
     canvas.fill(
-      stripes([...BROW_STRIPES.slice(0, 2), '25 -2, 32 -3, 39 1'], 1.6),
+      twinStrokes(face, [...BROW_STRIPES.slice(0, 2), '25 -2, 32 -3, 39 1'], 1.6),
       markings.ticked,
       0.6,
     );
@@ -78,6 +82,7 @@ function paintMarkings(cat: Cat): void {
   }
   patch(pair(face.fit(HEAD_PATCH)), markings.patches);
   patch([face.fit(EYE_PATCH)], markings.eyePatch);
+  // A calico has one colour over each ear.
   if (markings.bodyPatches && markings.eyePatch) {
     patch([mirrored(face.fit(HEAD_PATCH))], markings.bodyPatches);
   }
@@ -88,15 +93,13 @@ function paintMarkings(cat: Cat): void {
 function paintForm(cat: Cat): void {
   const { canvas, random, look, face, colour } = cat;
   const [shadow, light] = [shadowOn(colour), lightOn(colour)];
-  const strokes = (paths: string[], width: number) =>
-    paths.flatMap((path) => pair(stroke(face.fit(path), width)));
 
   canvas.wash([face.fit('-30 -15, -18 -27, -4 -28, -5 -16, -18 -13')], light, 0.14, 2.2);
-  canvas.wash(strokes(['15 12, 26 12, 35 6'], 6), light, isDark(colour) ? 0.2 : 0.12, 2.2);
-  canvas.fill(strokes(['11 1, 7 8, 5.5 17'], 3.4), shadow, 0.16);
+  canvas.wash(twinStrokes(face, '15 12, 26 12, 35 6', 6), light, isDark(colour) ? 0.2 : 0.12, 2.2);
+  canvas.fill(twinStrokes(face, '11 1, 7 8, 5.5 17', 3.4), shadow, 0.16);
   const side = furry(random, face.fit(SHADED_SIDE), isSleek(look.coat) ? 'smooth' : look.coat);
   canvas.fill([side], shadow, isDark(colour) ? 0.22 : 0.1);
-  if (has(cat, 'wrinkles')) canvas.fill(strokes(WRINKLES, 1.3), shadow, 0.34);
+  if (has(cat, 'wrinkles')) canvas.fill(twinStrokes(face, WRINKLES, 1.3), shadow, 0.34);
   const coat = look.coat === 'curly' ? 'wavy' : look.coat;
   paintGrain(cat, { ...headGround(face), coat, colour, scale: 0.5 });
 }

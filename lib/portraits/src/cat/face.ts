@@ -19,11 +19,11 @@ const SKULLS: Record<CatLook['skull'], { top: string; eyeX: number }> = {
   wedge: { top: '0 -31, 18 -29, 33 -19, 38.5 -2, 35 13, 24 25', eyeX: 17.5 },
   medium: { top: '0 -33, 19 -31, 34 -20, 40.5 -2, 39 14, 28 27', eyeX: 18 },
   square: { top: '0 -33, 20 -32, 35 -21, 42 -2, 42 16, 31 30', eyeX: 18.5 },
-  round: { top: '0 -35, 20 -32.5, 37 -20, 45 -1, 46 16, 34 31', eyeX: 19.5 },
+  round: { top: '0 -34, 20 -31.5, 36 -20, 45 -1, 47 16, 35 31', eyeX: 19.5 },
 };
 
 const MUZZLES: Record<CatLook['muzzle'], { length: number; width: number; lip: number }> = {
-  flat: { length: 7, width: 15, lip: 14 },
+  flat: { length: 5, width: 16, lip: 14 },
   short: { length: 15, width: 13.5, lip: 10.5 },
   medium: { length: 18, width: 13, lip: 10 },
   square: { length: 21, width: 15.5, lip: 11.5 },

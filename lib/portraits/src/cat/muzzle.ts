@@ -2,6 +2,7 @@ import { darker, isDark, lighter, lightness, mix, shadowOn } from '../drawing/co
 import { stroke } from '../drawing/curves';
 import { line, lines, oval, pair, placed, whole } from '../drawing/geometry';
 import { INK, NOSE_COLOURS } from '../palette';
+import { twinStrokes } from '../parts/face';
 import type { Cat } from './types';
 
 const NOSE = whole(line('0 -0.58, 0.8 -0.6, 1 -0.25, 0.42 0.36, 0 0.72!'));
@@ -9,16 +10,27 @@ const WHISKER_PAD = '0 19, 6 17, 12 19.5, 14 24.5, 10 28.5, 4 28, 0 25';
 const WHISKERS = lines('0 0, 18 -3, 38 -1', '0 2, 18 2, 37 7', '-1 4, 15 7, 31 15');
 
 export function drawMuzzle({ canvas, face, look, markings, colour: coat }: Cat): void {
-  const colour = markings.muzzle ?? markings.blaze ?? markings.cheeks ?? markings.points ?? coat;
+  const colour =
+    markings.muzzle ??
+    markings.blaze ??
+    markings.cheeks ??
+    markings.points ??
+    markings.mask ??
+    coat;
   const lineColour = isDark(colour) ? '#09070B' : mix(darker(colour, 0.7), INK, 0.45);
   const flat = look.muzzle === 'flat';
-  const strokes = (path: string, width: number) => pair(stroke(face.fit(path), width));
 
   canvas.fill([whole(face.fit('0 24, 8 27, 7 32, 0 34'))], darker(colour, 0.07));
-  canvas.fill(strokes('14 20, 14 27, 7 30, 0 27', 2.2), shadowOn(colour), 0.16);
+  canvas.fill(twinStrokes(face, '14 20, 14 27, 7 30, 0 27', 2.2), shadowOn(colour), 0.16);
   canvas.wash(pair(face.fit(WHISKER_PAD)), lighter(colour, 0.1), 1, 1.1);
-  if (flat) canvas.fill(strokes('5 8, 15 12, 18 26', 1.8), shadowOn(colour), 0.22);
-  canvas.fill(strokes(flat ? '0 23.5, 4 25, 8 28.5' : '0 24.6, 4 27.6, 9.5 27.6', 1.1), lineColour);
+  if (flat) {
+    canvas.wash(twinStrokes(face, '4 4, 15 14, 19 30', 3.4), shadowOn(colour), 0.34, 0.9);
+    canvas.wash([stroke(face.fit('-7 4, 0 -3, 7 4'), 3)], shadowOn(colour), 0.3, 0.9);
+  }
+  canvas.fill(
+    twinStrokes(face, flat ? '0 23.5, 4 25, 8 28.5' : '0 24.6, 4 27.6, 9.5 27.6', 1.1),
+    lineColour,
+  );
   canvas.fill([stroke(face.fit('0 18, 0 22, 0 26'), 1)], lineColour);
 
   const nose = NOSE_COLOURS[look.nose ?? 'black'];

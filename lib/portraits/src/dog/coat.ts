@@ -1,6 +1,7 @@
 import { isDark, lightOn, shadowOn } from '../drawing/colour';
 import { stroke } from '../drawing/curves';
 import { oval, pair, placed, whole } from '../drawing/geometry';
+import { twinStrokes } from '../parts/face';
 import { furry, isSleek } from '../parts/fur';
 import { has } from '../sitter';
 import { paintMarkings } from './markings';
@@ -17,22 +18,22 @@ const DEWLAP = ['22 -14, 28 2, 28 22, 23 42', '10 9, 17 13, 24 8', '12 15, 20 21
 
 function paintForm({ canvas, random, look, face, markings }: Dog, colour: string): void {
   const [shadow, light] = [shadowOn(colour), lightOn(colour)];
-  const strokes = (path: string, width: number) => pair(stroke(face.fit(path), width));
   const depth = isDark(colour) ? 1.8 : 1;
 
   // An egg-shaped head has neither stop nor hollows, and long hair hides them.
   if (look.skull !== 'egg' && look.headHair !== 'mop') {
     canvas.fill(pair(face.fit(SOCKET)), shadow, 0.13 * depth);
     canvas.fill(pair(face.fit(MUZZLE_SIDE)), shadow, 0.1 * depth);
-    canvas.fill(strokes('7 -9, 13 -13, 23 -9', 3.4), light, 0.17);
+    canvas.fill(twinStrokes(face, '7 -9, 13 -13, 23 -9', 3.4), light, 0.17);
     if (!markings.blaze) canvas.fill([stroke(face.fit('0 -29, 0 -14, 0 -1'), 2)], shadow, 0.14);
-    if (isSleek(look.coat)) canvas.wash(strokes(CHEEK_HOLLOW, 4), shadow, 0.16 * depth, 1.2);
+    if (isSleek(look.coat))
+      canvas.wash(twinStrokes(face, CHEEK_HOLLOW, 4), shadow, 0.16 * depth, 1.2);
   } else canvas.wash(pair(face.fit(SOCKET)), shadow, 0.2 * depth, 2);
 
   canvas.wash([face.fit('-26 -16, -17 -27, -5 -28, -5 -19, -16 -16')], light, 0.18, 2);
   const bridge = whole(face.fit('0 0, 3 6, 6 18, 0 22'));
   canvas.wash([bridge], lightOn(markings.mask ?? colour), 0.18, 2);
-  if (isDark(colour)) canvas.wash(strokes('19 10, 27 9, 32 2', 5), light, 0.26, 2);
+  if (isDark(colour)) canvas.wash(twinStrokes(face, '19 10, 27 9, 32 2', 5), light, 0.26, 2);
   const side = furry(random, face.fit(SHADED_SIDE), isSleek(look.coat) ? 'smooth' : look.coat);
   canvas.fill([side], shadow, 0.1 * depth);
 }
@@ -40,11 +41,10 @@ function paintForm({ canvas, random, look, face, markings }: Dog, colour: string
 function paintCreases(dog: Dog, colour: string): void {
   const { canvas, face } = dog;
   const creases = (paths: string[], width: number) => {
-    const strokes = (scale: number) =>
-      paths.flatMap((path) => pair(stroke(face.fit(path), width * scale)));
-    canvas.warped(placed({ y: -width }), () => canvas.fill(strokes(1.3), lightOn(colour), 0.18));
-    canvas.wash(strokes(2.2), shadowOn(colour), 0.2, 1);
-    canvas.fill(strokes(0.8), shadowOn(colour), isDark(colour) ? 0.6 : 0.36);
+    const along = (scale: number) => twinStrokes(face, paths, width * scale);
+    canvas.warped(placed({ y: -width }), () => canvas.fill(along(1.3), lightOn(colour), 0.18));
+    canvas.wash(along(2.2), shadowOn(colour), 0.2, 1);
+    canvas.fill(along(0.8), shadowOn(colour), isDark(colour) ? 0.6 : 0.36);
   };
   if (has(dog, 'wrinkles')) creases(WRINKLES, 1.2);
   if (has(dog, 'folds')) creases([...WRINKLES, ...FOLDS], 1.9);

@@ -14,7 +14,7 @@ import {
 import { furry } from '../parts/fur';
 import { downwards, paintGrain } from '../parts/grain';
 import { drawHair, tier } from '../parts/hair';
-import { paintOverPatterns } from '../parts/patterns';
+
 import { drawUprightEar, EAR_SCALES, onBothSides, uprightPlace } from '../parts/upright-ears';
 import type { Dog } from './types';
 
@@ -128,9 +128,6 @@ function drawFlap(dog: Dog, kind: keyof typeof FLAPS, head: Line): void {
   });
   canvas.fill([outline], colour);
   canvas.inside([outline], () => {
-    if (dog.markings.spots && !dog.markings.ears) {
-      paintOverPatterns(dog, { area, scale: 0.62, flow: downwards });
-    }
     if (coat !== 'curly') canvas.fill([stroke(ridge, 3.2)], lightOn(colour), 0.2);
     const lower = flap.map(placed({ x: -5, y: -3 }));
     canvas.wash([stroke(lower.slice(-5), 9)], shadowOn(colour), 0.22, 3);

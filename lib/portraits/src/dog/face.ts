@@ -2,7 +2,7 @@ import type { DogLook } from '@petbreed/catalog';
 import { around, blend, boundsOf, line, placed, whole } from '../drawing/geometry';
 import { EYE_SCALES } from '../parts/eyes';
 import { fitting, turning, type Face, type Landmarks } from '../parts/face';
-import { isSleek } from '../parts/fur';
+import { isFull } from '../parts/fur';
 
 /** The face on which every dog's markings, lips and hair are drawn. */
 const STANDARD: Landmarks = {
@@ -26,6 +26,9 @@ const SKULLS: Record<DogLook['skull'], { top: string; eyeX: number; jowl: number
   apple: { top: '0 -38, 17 -35, 31 -22, 36 -4, 33 12', eyeX: 17.5, jowl: 0.5 },
   egg: { top: '0 -23, 13 -21, 24 -12, 29.5 4, 29 22', eyeX: 14.5, jowl: 0.66 },
 };
+
+/** Hair that stands off all round hides the skull's shape. */
+const MOP = '0 -46, 22 -42, 39 -24, 45 2, 42 26, 27 45, 0 52';
 
 interface Muzzle {
   length: number;
@@ -74,7 +77,7 @@ export function dogFace(look: DogLook): Face {
   const fit = fitting(STANDARD, landmarks);
 
   const cheek = around(top, -1);
-  const ruff = isSleek(look.coat) || look.coat === 'wiry' || look.coat === 'curly' ? 0 : 3.5;
+  const ruff = isFull(look.coat) ? 3.5 : 0;
   const jawY = landmarks.lipY + (muzzle.lips === 'flat' ? 5 : -1);
   const jowl = {
     x: blend(muzzle.width, cheek.x, skull.jowl) + ruff,
@@ -83,7 +86,7 @@ export function dogFace(look: DogLook): Face {
   const jaw = [jowl, { x: muzzle.width * 0.8, y: jawY - 1 }, { x: 0, y: jawY + 2 }];
   const half =
     look.headHair === 'mop'
-      ? fit('0 -46, 22 -42, 39 -24, 45 2, 42 26, 27 45, 0 52')
+      ? fit(MOP)
       : [...top.slice(0, -1), { ...cheek, x: cheek.x + ruff }, ...jaw];
 
   return {

@@ -15,9 +15,9 @@ import {
   type Line,
   type Point,
 } from '../drawing/geometry';
-
+import { COAT_COLOURS } from '../palette';
 import { has, type Sitter } from '../sitter';
-import { furry, isSleek } from './fur';
+import { furry, isFull, isSleek } from './fur';
 import { downwards, paintGrain } from './grain';
 import { bothSides, drawHair, tier } from './hair';
 import { paintOverPatterns, paintRosettes, paintUnderPatterns } from './patterns';
@@ -36,6 +36,10 @@ const OUTLINE = '0 -8, 27 -4, 30 22, 32 46, 40 66, 54 83, 61 106, 61 130!, 0 130
 const FULL_OUTLINE = '0 -8, 30 -6, 39 18, 45 42, 51 66, 57 86, 61 108, 61 130!, 0 130';
 const SADDLE = '44 44, 90 30!, 90 130!, 36 130!, 36 96, 32 68';
 const CHEST_SPOT = '4 99!, 11 88, 22 85, 32 84!, 26 96, 15 104';
+const PATCHES = lines(
+  '30 66, 44 56, 80 70, 80 116, 44 108, 36 88',
+  '-44 84, -70 70, -80 120, -42 112',
+);
 const BIBS = {
   narrow: '0 58!, 4 70, 7 82, 13 93, 9 108, 0 120',
   medium: '0 10, 17 20, 19 52, 25 78, 22 100, 0 124',
@@ -56,7 +60,7 @@ const NECKLACES = lines(
   '28 84, 16 92, 2 94',
   '58 78, 50 94, 38 106',
 );
-const CORDS = lines('0 20, 0 70, 0 125', '16 10, 26 60, 30 125', '30 0, 50 50, 62 120');
+const CORDS = lines('0 20, 0 70, 0 125', '16 10, 26 60, 30 125', '30 0, 48 50, 56 120');
 
 interface Body {
   fit: (points: Line) => Line;
@@ -94,15 +98,12 @@ function paintMarkings(sitter: Sitter, body: Body): void {
   if (!markings.bib && !markings.body) patch(pair(line(CHEST_SPOT)), markings.tanPoints);
   patch([whole(line(BIBS[look.bibWidth ?? 'medium']))], markings.bib);
   paintOverPatterns(sitter, ground);
-  patch(
-    lines('30 66, 44 56, 80 70, 80 116, 44 108, 36 88', '-44 84, -70 70, -80 120, -42 112'),
-    markings.bodyPatches,
-  );
+  patch(PATCHES, markings.bodyPatches);
 }
 
 function paintForm(sitter: Sitter, { fit, area, colour }: Body): void {
   const { canvas, random, look, face, markings } = sitter;
-  const shadow = shadowOn(markings.bib ?? colour);
+  const shadow = shadowOn(isDark(colour) ? COAT_COLOURS.steel : (markings.bib ?? colour));
   const shade = (outline: Line, opacity: number) =>
     canvas.fill([furry(random, outline, look.coat)], shadow, opacity);
 
@@ -111,7 +112,7 @@ function paintForm(sitter: Sitter, { fit, area, colour }: Body): void {
     canvas.fill(shoulders, shadow, 0.16);
     const sheen = stroke(fit(line('-29 48, -38 70, -48 88, -52 106')), 7);
     canvas.fill([sheen], lightOn(colour), isDark(colour) ? 0.16 : 0.12);
-  } else if (look.coat !== 'wiry' && look.coat !== 'curly') {
+  } else if (isFull(look.coat)) {
     for (const ruff of RUFFS) shade(fit(whole(line(ruff))), 0.06);
   }
   const loose = has(sitter, 'folds') || has(sitter, 'dewlap') || look.coat === 'hairless';
@@ -129,7 +130,7 @@ function paintForm(sitter: Sitter, { fit, area, colour }: Body): void {
   shade(fit(line(SHADED_SIDE)), 0.12);
   shade(
     face.outline.map(face.turn).map(placed({ x: 3, y: 9, scale: 1.04, scaleY: 1.08 })),
-    isDark(colour) ? 0.36 : 0.24,
+    isDark(colour) ? 0.3 : 0.24,
   );
 }
 
@@ -140,7 +141,8 @@ export function drawBody(
 ): void {
   const { canvas, random, look, face, markings } = sitter;
   const [neck, shoulders] = BUILDS[look.build];
-  const shoulderWidth = Math.min(blend(face.width, 36, 0.6) * shoulders, halfWidth - 14);
+  const margin = isFull(look.coat) ? 13 : 6;
+  const shoulderWidth = Math.min(blend(face.width, 36, 0.6) * shoulders, halfWidth - margin);
   const fit = (points: Line) =>
     points.map((point) => {
       const width = blend((face.width * neck) / 30, shoulderWidth / 60, ramp(point.y, 30, 110));
@@ -148,8 +150,12 @@ export function drawBody(
       const trail = 4 * ramp(point.y, 10, 100) * ramp(Math.abs(point.x), 0, 50);
       return { ...point, x: point.x * width + trail, y: (point.y * bottom) / 100 };
     });
-  const slender = isSleek(look.coat) || look.coat === 'wiry' || look.coat === 'curly';
-  const outline = furry(random, fit(whole(line(slender ? OUTLINE : FULL_OUTLINE))), look.coat);
+
+  const outline = furry(
+    random,
+    fit(whole(line(isFull(look.coat) ? FULL_OUTLINE : OUTLINE))),
+    look.coat,
+  );
   const colour = markings.body ?? sitter.colour;
   const body = { fit, colour, area: { ...boundsOf(outline), top: 10, bottom } };
 

@@ -1,4 +1,14 @@
-import { around, blend, direction, line, ramp, type Line, type Warp } from '../drawing/geometry';
+import { stroke } from '../drawing/curves';
+import {
+  around,
+  blend,
+  direction,
+  line,
+  pair,
+  ramp,
+  type Line,
+  type Warp,
+} from '../drawing/geometry';
 import type { Ground } from './grain';
 
 /** Distances from the point between the eyes. Widths are half widths. */
@@ -22,6 +32,10 @@ export interface Face extends Landmarks {
   /** Turns the face a little to one side, which shows the muzzle's length. */
   turn: Warp;
 }
+
+/** A brush stroke along each line on the right of the standard face, and its twin on the left. */
+export const twinStrokes = (face: Face, paths: string | string[], width: number): Line[] =>
+  [paths].flat().flatMap((path) => pair(stroke(face.fit(path), width)));
 
 /** The head's hair lies away from the point between the eyes. */
 export const headGround = ({ width, crown, lipY }: Face): Ground => ({

@@ -41,6 +41,9 @@ const TUFTS: Partial<Record<Edge, Tufts>> = {
 
 export const isSleek = (coat: CoatTexture) => ['hairless', 'smooth', 'plush'].includes(coat);
 
+/** Whether the coat fills out the cheeks and the neck. */
+export const isFull = (coat: CoatTexture) => !isSleek(coat) && coat !== 'wiry' && coat !== 'curly';
+
 function tuft(from: Point, to: Point, tufts: Tufts, size: number): Line {
   const out = normal(from, to);
   const height = tufts.height * size;

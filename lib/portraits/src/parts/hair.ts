@@ -36,7 +36,7 @@ const LOCK_STYLES: Partial<Record<CoatTexture, LockStyle>> = {
   long: { width: 6, stray: 1.6, wave: 0.3 },
   wavy: { width: 6.4, stray: 2.4, wave: 1.9 },
   wiry: { width: 3.8, stray: 2.2, wave: 0 },
-  corded: { width: 5, stray: 2.4, wave: 0.7 },
+  corded: { width: 5, stray: 4, wave: 1.3 },
 };
 const STEPS = 7;
 
@@ -90,8 +90,9 @@ function drawCords({ canvas, random }: Sitter, strands: Line[], colour: string):
     .map((strand) => ({ strand, depth: random(0, 1) }))
     .sort((a, b) => b.depth - a.depth);
   for (const { strand, depth } of shuffled) {
-    canvas.fill([stroke(strand, 5.6, 'cord')], darker(colour, isDark(colour) ? 0.6 : 0.36));
-    canvas.fill([stroke(strand, 4, 'cord')], darker(lighter(colour, 0.16), depth * 0.2));
+    const cord = furry(random, stroke(strand, random(3.2, 4.6), 'cord'), 'fine', () => 0.45);
+    canvas.fill([cord.map(placed({ x: 0.9, y: 1 }))], shadowOn(colour), isDark(colour) ? 0.5 : 0.3);
+    canvas.fill([cord], darker(lighter(colour, 0.16), depth * 0.24));
   }
 }
 

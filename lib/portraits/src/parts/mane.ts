@@ -13,6 +13,7 @@ export function drawMane(sitter: Sitter, rings: string[]): void {
   rings.forEach((ring, depth) => {
     const outline = furry(random, whole(face.fit(ring)), look.coat);
     const pale = lightness(coat) > 0.85 ? darker(coat, 0.03) : lighter(coat, 0.14);
+    // A dog's white collar starts behind a frame of the head's own colour.
     const inner = markings.mane && look.species === 'dog' ? sitter.colour : coat;
     const colour = depth === 0 ? pale : darker(inner, 0.14);
     canvas.fill([outline.map((point) => ({ ...point, y: point.y + 3 }))], darker(coat, 0.7), 0.16);

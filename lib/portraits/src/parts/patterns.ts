@@ -38,7 +38,8 @@ export function paintUnderPatterns(sitter: Sitter, ground: Ground): void {
     canvas.wash(streaks(random, ground, 8, 24, 4), markings.brindle, 0.6 * scale, 1);
     canvas.fill(streaks(random, ground, 6, 14, 1.5), markings.brindle, 0.5 * scale);
   }
-  if (markings.ticked) canvas.fill(streaks(random, ground, 4.2, 6, 1), markings.ticked, 0.36);
+  const tips = markings.grizzle ?? markings.ticked;
+  if (tips) canvas.fill(streaks(random, ground, 4.2, 6, 1), tips, 0.36);
 }
 
 /** The patterns that show on white too. */

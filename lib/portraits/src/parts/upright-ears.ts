@@ -31,7 +31,7 @@ export function uprightPlace({ look, face }: Sitter): Warp {
     x: face.width * (0.6 + degrees * 0.0036),
     y: boundsOf(face.outline).top * (0.82 - degrees * 0.0052),
     degrees,
-    scale: size ** 0.72 * Math.min(1, face.width / 34),
+    scale: size ** (look.species === 'cat' ? 0.72 : 0.55) * Math.min(1, face.width / 34),
     scaleY: size,
   });
 }
