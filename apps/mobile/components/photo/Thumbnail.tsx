@@ -10,9 +10,7 @@ const ART_SIZE = 96;
 
 interface ThumbnailProps {
   /** A pet, or any other record that holds a stored photo's name. */
-  name?: string | null;
-  fallback?: Pet['species'];
-  of?: Pick<Pet, 'photoUri'> & Partial<Pick<Pet, 'species' | 'breedId'>>;
+  of: Pick<Pet, 'photoUri'> & Partial<Pick<Pet, 'species' | 'breedId'>>;
   /** The side of a square. Without it, `style` gives the frame. */
   size?: number;
   round?: boolean;
@@ -21,9 +19,7 @@ interface ThumbnailProps {
 
 /** A record's photo. A pet that has none shows its breed's portrait. */
 export function Thumbnail({
-  name = null,
-  fallback,
-  of: { photoUri, species, breedId } = { photoUri: name, species: fallback },
+  of: { photoUri, species, breedId },
   size,
   round,
   style,
