@@ -4,10 +4,18 @@ import { commands } from './commands.js';
 import { installDependencies, refuseLinkedGitInstall } from './install.js';
 import { callerDir, stopWithParent } from './processes.js';
 
+const FOLDER_SETTINGS = [
+  'MODEL_DIR',
+  'PHOTOS_DIR',
+  'EVERYDAY_PHOTOS_DIR',
+  'CASES_DIR',
+  'FORMATS_DIR',
+];
+
 const [name = '', ...args] = process.argv.slice(2);
 
 // npm runs scripts in the root, but a relative path means what it meant where it was typed.
-for (const setting of ['MODEL_DIR', 'PHOTOS_DIR', 'FORMATS_DIR']) {
+for (const setting of FOLDER_SETTINGS) {
   const folder = process.env[setting];
   if (folder) process.env[setting] = resolve(callerDir, folder);
 }
