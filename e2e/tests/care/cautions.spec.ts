@@ -1,4 +1,4 @@
-import { expect, test } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import { openApp, storedRecords } from '../../support/app';
 import { anEntry, aPet, aReminder, aWeighing } from '../../support/records';
@@ -69,4 +69,34 @@ test('logging a neutering says that it changes the profile, and does', async ({ 
   await tap(page, 'Save');
   await expectHeading(page, 'Health log');
   expect(await storedRecords(page, 'pets')).toMatchObject([{ neutered: 'yes' }]);
+});
+
+/** `page.goBack` would wait for a navigation that the form cancels. */
+async function pressBrowserBack(page: Page) {
+  const browser = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
+  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+}
+
+test('the browser’s Back and Reload ask before a changed form is dropped', async ({ page }) => {
+  await openApp(page, '/pets', { records: { pets } });
+  await tap(page, /^Rex/);
+  await tap(page, 'Edit pet');
+  await field(page, 'Name').fill('Max');
+  await pressBrowserBack(page);
+  await tap(page, 'Keep editing');
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  const asked = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await asked).dismiss();
+  await expect(field(page, 'Name')).toHaveValue('Max');
+
+  await field(page, 'Name').click();
+  await pressBrowserBack(page);
+  await tap(page, 'Discard');
+  await expectHeading(page, 'Rex');
+  await expect(page).toHaveURL('/pet/rex');
+  await page.goBack();
+  await expectHeading(page, 'Pets');
 });

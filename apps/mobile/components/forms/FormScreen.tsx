@@ -14,6 +14,7 @@ import { useSheet } from '@/hooks/layout/useSheet';
 import { themedStyles } from '@/hooks/layout/useTheme';
 
 import { SaveGate } from './saveGate';
+import { useBrowserLeaveGuard } from './useBrowserLeaveGuard';
 
 /** Where to go once the work is stored. Left out, the form goes back. */
 type Exit = (() => void) | undefined;
@@ -47,7 +48,9 @@ export function FormScreen<Values extends FieldValues, Fields>(
   const discarding = useSheet<NavigationAction>();
   const deleting = useSheet();
 
-  usePreventRemove(isDirty && !finished, ({ data }) => {
+  const unsaved = isDirty && !finished;
+  useBrowserLeaveGuard(unsaved);
+  usePreventRemove(unsaved, ({ data }) => {
     Keyboard.dismiss();
     discarding.open(data.action);
   });
