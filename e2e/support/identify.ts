@@ -10,7 +10,8 @@ export const verdict = (page: Page) => page.getByTestId('verdict');
 export async function identifyAs(page: Page, reply: object, start?: Start) {
   await answerWith(page, reply);
   await openApp(page, '/identify', start);
-  await pickPhoto(page, await plainJpeg());
+  const spanish = start?.settings?.language === 'es';
+  await pickPhoto(page, await plainJpeg(), spanish ? 'Elegir foto' : 'Choose photo');
   await expect(verdict(page)).toBeVisible();
 }
 

@@ -45,7 +45,9 @@ test('Assign to pet shows the old and the new breed, and Cancel changes nothing'
   expect((await storedRecords(page, 'pets'))[0].breedId).toBe('basset-hound');
 });
 
-test('from an unsure result, Assign gives percentages and starts at Mixed/Unknown', async ({ page }) => {
+test('from an unsure result, Assign gives percentages and starts at Mixed/Unknown', async ({
+  page,
+}) => {
   await identifyAs(page, REPLIES.unsure, { records: { pets: [aPet({ breedId: 'pug' })] } });
   await button(page, 'Assign to pet').click();
   await expect(breedChoices(page)).toHaveText([/34%/, /27%/, /12%/, /Mixed\/Unknown/]);
@@ -71,7 +73,9 @@ test('a name with no article has no link and cannot be assigned', async ({ page 
   await expect(breedChoices(page).last()).toBeChecked();
 });
 
-test('a pet’s own breed is assigned with no question, and the link outlasts Save off and on', async ({ page }) => {
+test('a pet’s own breed is assigned with no question, and the link outlasts Save off and on', async ({
+  page,
+}) => {
   const rex = aPet({ breedId: 'beagle' });
   await identifyAs(page, REPLIES.match, { records: { pets: [rex] } });
   const save = page.getByRole('switch', { name: 'Save to history' });
@@ -82,7 +86,9 @@ test('a pet’s own breed is assigned with no question, and the link outlasts Sa
   await expect(page.getByText('Assigned to Rex')).toBeVisible();
 
   await save.click();
-  await expect.poll(() => storedRecords(page, 'identifications')).toMatchObject([{ petId: rex.id }]);
+  await expect
+    .poll(() => storedRecords(page, 'identifications'))
+    .toMatchObject([{ petId: rex.id }]);
   await expect(page.getByText('Assigned to Rex')).toBeVisible();
 });
 
@@ -138,4 +144,3 @@ test('at 20 pets, Create pet from this says so and opens no form', async ({ page
   await expect(page.getByRole('alert')).toContainText('already have 20 pets');
   await expect(page).toHaveURL(/result/);
 });
-

@@ -7,11 +7,19 @@ import { identifyAs } from '../../support/identify';
 import { REPLIES } from '../../support/replies';
 import { WEB_URL } from '../../support/settings';
 
-test('Share shows one picture, and downloads that picture only on a further tap', async ({ page }) => {
+test('Share shows one picture, and downloads that picture only on a further tap', async ({
+  page,
+}) => {
   await identifyAs(page, REPLIES.mix);
   const outgoing: string[] = [];
   page.on('download', (download) => outgoing.push(download.suggestedFilename()));
-  page.on('request', (request) => request.url().includes(WEB_URL) || request.url().startsWith('data:') || outgoing.push(request.url()));
+  page.on(
+    'request',
+    (request) =>
+      request.url().includes(WEB_URL) ||
+      request.url().startsWith('data:') ||
+      outgoing.push(request.url()),
+  );
 
   await button(page, 'Share').click();
   const preview = page.getByRole('dialog').getByRole('img', { name: /Probably a mix/ });

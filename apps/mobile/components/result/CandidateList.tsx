@@ -67,12 +67,18 @@ function CandidateRow({ candidate, species }: { candidate: Candidate; species: S
   const content = (
     <>
       {!largeText && picture}
-      <View style={[styles.details, largeText && styles.figureFirst]}>
-        <AppText variant="row">{text.name(candidate)}</AppText>
-        <AppText variant="caption" color="quiet">
-          <AppText variant="row">{text.percent(percent)}</AppText>
-          {`  ${note}`}
+      <View style={styles.details}>
+        {/* Large text pushes all that follows a long name out of view. */}
+        <AppText variant="row">
+          {largeText && `${text.percent(percent)} `}
+          {text.name(candidate)}
         </AppText>
+        <View style={styles.score}>
+          {!largeText && <AppText variant="row">{text.percent(percent)}</AppText>}
+          <AppText variant="caption" color="quiet" style={styles.note}>
+            {note}
+          </AppText>
+        </View>
       </View>
       {article && <Icon name="chevron-forward" size={18} />}
     </>
@@ -108,6 +114,6 @@ const useStyles = themedStyles(({ space }) => ({
   },
   blank: { width: PORTRAIT_SIZE, alignItems: 'center' },
   details: { flex: 1, gap: 2 },
-  // Large text pushes all that follows a long name out of view.
-  figureFirst: { flexDirection: 'column-reverse' },
+  score: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
+  note: { flex: 1 },
 }));

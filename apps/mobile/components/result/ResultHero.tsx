@@ -44,11 +44,11 @@ export function ResultHero({ verdict, photoUri, frame }: ResultHeroProps) {
 
 /** The percentage never stands without its meaning, so a screenshot cannot pass for a DNA test. */
 function Answer({ verdict }: { verdict: SureVerdict }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const text = useResultText();
   const { largeText } = useRoom();
-  const { kind, species, best, percent } = verdict;
+  const { species, best, percent } = verdict;
+  const lead = text.lead(verdict);
   const article = articleOf(best);
   const figure = (
     <AppText variant="hero" color="accent">
@@ -70,9 +70,9 @@ function Answer({ verdict }: { verdict: SureVerdict }) {
         {/* Large text pushes all that follows a long name out of view. */}
         {largeText && figure}
         <SpeciesLabel species={species} />
-        {kind !== 'mix' && !largeText && (
+        {lead && !largeText && (
           <AppText variant="label" color="accent">
-            {t('result.looksMostLike')}
+            {lead}
           </AppText>
         )}
       </View>

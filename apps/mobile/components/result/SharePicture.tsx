@@ -27,7 +27,7 @@ export function SharePicture({ verdict, photoUri, ref }: SharePictureProps & { r
   const { space } = useTheme();
   const width = Math.min(WIDEST, useWindowDimensions().width - 2 * space.lg);
   const frame = frameWithin(usePhotoShape(photoUri), width, width * 0.85);
-  const lead = verdict.kind === 'match' || verdict.kind === 'houseCat';
+  const lead = text.lead(verdict);
 
   return (
     <View accessible role="img" aria-label={text.spoken(verdict)} style={styles.preview}>
@@ -41,7 +41,7 @@ export function SharePicture({ verdict, photoUri, ref }: SharePictureProps & { r
           <View>
             {lead && (
               <Print variant="captionBold" color="accent">
-                {t('result.looksMostLike')}
+                {lead}
               </Print>
             )}
             <View style={styles.line}>

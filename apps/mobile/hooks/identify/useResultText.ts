@@ -47,6 +47,10 @@ export function useResultText() {
     }
   }
 
+  /** The words that lead into the headline, where it needs any. */
+  const lead = ({ kind }: Verdict) =>
+    kind === 'match' || kind === 'houseCat' ? t('result.looksMostLike') : undefined;
+
   /** What the headline does and does not mean. */
   function caveat(verdict: Verdict) {
     switch (verdict.kind) {
@@ -76,6 +80,7 @@ export function useResultText() {
     resemblance,
     scored,
     figure,
+    lead,
     headline,
     caveat,
     listTitle,
@@ -94,8 +99,9 @@ export function useResultText() {
     spoken: (verdict: Verdict) =>
       [
         'best' in verdict && t(`common.species.${verdict.species}`),
-        headline(verdict),
-        isSure(verdict) && figure(verdict.percent),
+        lead(verdict),
+        isSure(verdict) ? `${headline(verdict)}, ${figure(verdict.percent)}` : headline(verdict),
+        caveat(verdict),
         'listed' in verdict &&
           verdict.listed.length > 0 &&
           `${listTitle(verdict)}: ${verdict.listed.map(scored).join('; ')}`,

@@ -1,4 +1,12 @@
-import { getBreed, matchBreed, mixedBreed, nameKey, type Article, type Breed, type Species } from '@petbreed/catalog';
+import {
+  getBreed,
+  matchBreed,
+  mixedBreed,
+  nameKey,
+  type Article,
+  type Breed,
+  type Species,
+} from '@petbreed/catalog';
 import { MIXED_BREED_NAME, type IdentifyResponse } from '@petbreed/contract';
 
 import type { Candidate } from '../storedFormat';

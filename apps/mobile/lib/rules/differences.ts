@@ -76,8 +76,7 @@ export type Trait = {
 export type Pair<Item = Breed> = readonly [Item, Item];
 
 export type Difference =
-  | { aspect: Figure; points: number }
-  | { aspect: LookAspect; points: number; traits: Pair<Trait> };
+  { aspect: Figure; points: number } | { aspect: LookAspect; points: number; traits: Pair<Trait> };
 
 function figureDifference(aspect: Figure, a: Range, b: Range): Difference[] {
   const middle = ({ min, max }: Range) => (min + max) / 2;
