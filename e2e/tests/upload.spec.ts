@@ -61,7 +61,10 @@ for (const [lack, cut] of [
 }
 
 test('a cut JPEG that is stored on its side loses a strip of its width', async ({ page }) => {
-  const sideways = await sharp(await noisyJpeg()).withMetadata({ orientation: 6 }).jpeg().toBuffer();
+  const sideways = await sharp(await noisyJpeg())
+    .withMetadata({ orientation: 6 })
+    .jpeg()
+    .toBuffer();
   const { width, height } = await sharp(await uploadOf(page, cutTo(sideways, 0.92))).metadata();
   expect([width > 400 && width < 460, height]).toEqual([true, 640]);
 });

@@ -1,4 +1,4 @@
-import { recoverPhoto, type PickOutcome } from '@/lib/photoPicker';
+import { recoverPhoto } from '@/lib/photoPicker';
 import { ONLY, type FormDraft } from '@/lib/storedFormat';
 
 import { bestEffort, find, inTurn, put, remove } from './appStore';
@@ -6,7 +6,7 @@ import { bestEffort, find, inTurn, put, remove } from './appStore';
 // Android may destroy the app behind the camera or library. A form is stored while either is
 // open, and the next launch reopens it with what was typed and the photo that was taken.
 
-let resumed: (FormDraft & { photo: PickOutcome }) | undefined;
+let resumed: (FormDraft & { pickedUri?: string }) | undefined;
 
 const forgetDraft = () => bestEffort(inTurn(() => remove('formDrafts', [ONLY])));
 
@@ -20,7 +20,7 @@ export async function keepingDraft(draft: Omit<FormDraft, 'id'>, pickPhoto: () =
 export async function resumeDraft() {
   const draft = find('formDrafts', ONLY);
   if (!draft) return undefined;
-  resumed = { ...draft, photo: await recoverPhoto().catch(() => ({})) };
+  resumed = { ...draft, pickedUri: await recoverPhoto().catch(() => undefined) };
   await forgetDraft();
   return { pathname: draft.pathname, params: draft.params };
 }

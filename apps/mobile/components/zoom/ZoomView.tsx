@@ -22,15 +22,21 @@ export function ZoomView({ result }: { result: FreshResult }) {
 
   return (
     <Screen back title={t(largeText ? 'identify.zoom.short' : 'identify.zoom.open')}>
-      <WithNotice notice={error ? <FailureNotice error={error} /> : <Guidance foundNothing={foundNothing} />}>
-<FramedPhoto photo={result.photo} {...frame} />
+      <WithNotice
+        notice={error ? <FailureNotice error={error} /> : <Guidance foundNothing={foundNothing} />}
+      >
+        <FramedPhoto photo={result.photo} {...frame} />
         {progress ? (
           <Analysing progress={progress} onCancel={cancel} />
         ) : (
           <>
             <FrameButtons {...frame} />
             <Button
-              label={error ? t('common.retry') : t(largeText ? 'identify.sendShort' : 'identify.zoom.send')}
+              label={
+                error
+                  ? t('common.retry')
+                  : t(largeText ? 'identify.sendShort' : 'identify.zoom.send')
+              }
               icon={error ? 'refresh' : 'scan'}
               onPress={send}
             />
@@ -47,5 +53,11 @@ export function ZoomView({ result }: { result: FreshResult }) {
 function Guidance({ foundNothing }: { foundNothing: boolean }) {
   const { t } = useTranslation();
   if (!foundNothing) return <Notice icon="crop-outline" message={t('identify.zoom.hint')} />;
-  return <Notice tone="danger" title={t('identify.zoom.nothing.title')} message={t('identify.zoom.nothing.message')} />;
+  return (
+    <Notice
+      tone="danger"
+      title={t('identify.zoom.nothing.title')}
+      message={t('identify.zoom.nothing.message')}
+    />
+  );
 }

@@ -56,7 +56,7 @@ export function usePhotoField(keepsFullSize: boolean) {
     if (!draft) return;
     // An unsaved photo went with the last run, so the form keeps the one that it opened with.
     form.reset({ ...draft.values, photoUri: field.value }, { keepDefaultValues: true });
-    if (draft.photo.uri) await accept(draft.photo.uri);
+    if (draft.pickedUri) await accept(draft.pickedUri);
   });
 
   useEffect(() => {

@@ -10,7 +10,7 @@ import { keepPickedPhoto } from '@/store/identifyFlow';
 async function recover() {
   // A saved draft means that a form opened the picker, and that form takes the photo.
   if (all('formDrafts').length > 0) return;
-  const { uri } = await recoverPhoto();
+  const uri = await recoverPhoto();
   if (!uri) return;
   await keepPickedPhoto(uri).then(
     () => router.navigate('/identify'),

@@ -59,14 +59,14 @@ export async function pickPhoto(source: PhotoSource): Promise<PickOutcome> {
  * Once at each start: clears the last run's temporary copies, and finds the photo that was taken
  * while Android destroyed the app. `getPendingResultAsync` has none once the process was killed.
  */
-export async function recoverPhoto(): Promise<PickOutcome> {
+export async function recoverPhoto(): Promise<string | undefined> {
   const android = Platform.OS === 'android';
   const uri = android ? claimUndelivered() : undefined;
   sweepTemporaries(uri);
   // Only the activity was destroyed. The picker still waits for it, and would answer every later
   // call with "cancelled". The reloaded app finds the photo again.
   if (android && awaitingPicker) return new Promise(() => void reloadAppAsync());
-  return { uri };
+  return uri;
 }
 
 export class UnreadablePhotoError extends Error {}
