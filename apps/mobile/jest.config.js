@@ -5,6 +5,7 @@ module.exports = {
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
     // The source, as Metro takes it: in the compiled copy, Babel misses some of the worklets.
+    '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
