@@ -9,7 +9,7 @@ const DEFAULT_SETTINGS: Settings = {
   language: 'system',
 };
 
-const selectSettings = (state: AppState) => state.settings[0] ?? DEFAULT_SETTINGS;
+export const selectSettings = (state: AppState) => state.settings[0] ?? DEFAULT_SETTINGS;
 
 export const useSettings = () => useAppStore(selectSettings);
 

@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 
 import { button, openApp, openTab, storedPhotos, storedRecords } from '../../support/app';
 import { plainJpeg } from '../../support/photos';
-import { anIdentification, aPet, aReminder } from '../../support/records';
+import { anIdentification, aPet, aReminder, aWeighing } from '../../support/records';
 import { choose, expectHeading, field, NOW, setClock, shown, tap, ZONE } from './steps';
 
 test.use({ timezoneId: ZONE });
@@ -112,10 +112,14 @@ test('titles that the app filled in follow the language, and typed ones stay', a
     aReminder({ id: 'filled', type: 'bath', title: 'Bath', dueAt: NOW }),
     aReminder({ id: 'typed', type: 'other', title: 'Bath', dueAt: NOW + HOUR }),
   ];
-  await openApp(page, '/', { records: { pets, reminders }, settings: { language: 'es' } });
+  const entries = [aWeighing('2027-03-01', 4.5, { id: 'weight' })];
+  await openApp(page, '/', { records: { pets, reminders, entries }, settings: { language: 'es' } });
   await expect(page.getByTestId('due-reminder')).toHaveText([/Rex · Baño/, /Rex · Bath/]);
   await page.goto('/pet/rex/reminder?recordId=filled');
   await expect(field(page, 'Título')).toHaveValue('Baño');
+  await page.goto('/pet/rex/entry?recordId=weight');
+  await expect(field(page, 'Título')).toHaveValue('Peso');
+  await expect(field(page, 'Peso (kg)')).toHaveValue('4,5');
 });
 
 test('choosing Spanish translates the interface and the tips, and lasts', async ({ page }) => {

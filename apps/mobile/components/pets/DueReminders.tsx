@@ -35,7 +35,7 @@ export function DueReminders({ pet }: { pet: Pet }) {
         .map((due) => (
           <DueReminderRow key={due.reminder.id} {...due} now={now} onOpen={open} />
         ))}
-      <ReminderSheet sheet={sheet} now={now} />
+      <ReminderSheet sheet={sheet} now={now} onProfile />
     </>
   );
 }

@@ -17,12 +17,12 @@ import { completeReminder, snoozeReminder } from '@/store/reminders';
 interface ReminderSheetProps {
   sheet: ReturnType<typeof useSheet<PetReminder>>;
   now: number;
-  /** Left out where the pet is already on screen. */
-  offersPet?: boolean;
+  /** The pet's own page needs no Open pet, and has Back and Edit where a toast would lie. */
+  onProfile?: boolean;
 }
 
 /** Done or Snooze, for a reminder that is due. */
-export function ReminderSheet({ sheet, now, offersPet }: ReminderSheetProps) {
+export function ReminderSheet({ sheet, now, onProfile }: ReminderSheetProps) {
   const { t } = useTranslation();
   const text = useCareText();
   const again = useSheet();
@@ -30,18 +30,22 @@ export function ReminderSheet({ sheet, now, offersPet }: ReminderSheetProps) {
   const { reminder, pet } = sheet.subject;
   const title = text.title(reminder);
   const overdue = isOverdue(reminder, now);
+  const position = onProfile ? 'bottom' : 'top';
 
   const complete = () =>
     completeReminder(reminder).then((undo) => {
       if (!undo) return;
       showToast(t('reminders.sheet.logged', { name: pet.name }), {
+        position,
         action: { label: t('common.undo'), onPress: () => void undo().catch(showSaveFailure) },
       });
     }, showSaveFailure);
 
   const snooze = () =>
     snoozeReminder(reminder).then((snoozed) => {
-      if (snoozed) showToast(t('reminders.sheet.snoozed', { when: text.due(snoozed, Date.now()) }));
+      if (!snoozed) return;
+      const when = text.due(snoozed, Date.now());
+      showToast(t('reminders.sheet.snoozed', { when }), { position });
     }, showSaveFailure);
 
   return (
@@ -50,10 +54,12 @@ export function ReminderSheet({ sheet, now, offersPet }: ReminderSheetProps) {
         <View>
           <AppText variant="row">{dotted(pet.name, text.repeat(reminder))}</AppText>
           <AppText color={overdue ? 'danger' : 'quiet'}>{text.due(reminder, now)}</AppText>
-          {overdue && reminder.repeatUnit !== 'none' && (
-            <AppText color="quiet">{t('reminders.sheet.waitsForDone')}</AppText>
-          )}
         </View>
+        {overdue && reminder.repeatUnit !== 'none' && (
+          <AppText variant="caption" color="quiet">
+            {t('reminders.sheet.waitsForDone')}
+          </AppText>
+        )}
         <Button
           label={t('reminders.sheet.done')}
           icon="checkmark"
@@ -65,7 +71,7 @@ export function ReminderSheet({ sheet, now, offersPet }: ReminderSheetProps) {
           icon="alarm-outline"
           onPress={() => sheet.close(snooze)}
         />
-        {offersPet && (
+        {!onProfile && (
           <Button
             label={t('reminders.sheet.openPet')}
             variant="plain"

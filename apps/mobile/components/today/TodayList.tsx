@@ -74,7 +74,7 @@ export function TodayList({ pets, now }: { pets: Pet[]; now: number }) {
         contentContainerStyle={[useContentStyle(), styles.stack]}
         ListHeaderComponent={header}
       />
-      <ReminderSheet sheet={sheet} now={now} offersPet />
+      <ReminderSheet sheet={sheet} now={now} />
     </>
   );
 }
