@@ -1,18 +1,20 @@
 import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import pLimit from 'p-limit';
-import { startServer } from '../bench/servers';
+import { answerByNames } from '../baseline/names-alone';
+import { startBaseline } from '../bench/servers';
 import { progress, runTool, table } from '../command-line';
 import { ALTERATIONS, type Alteration } from '../photos/alterations';
 import { readLabelledPhotos, spreadSample, type LabelledPhoto } from '../photos/labelled-photos';
 import { identify } from './client';
-import { firstName, hasBreed, isFirstRight, shareOf } from './measures';
+import { firstName, hasBreed, isFirstRight, shareOf, type Outcome } from './measures';
 import { breedReport, percent, summaryReport } from './report';
 
-const USAGE = `Usage: npm run evaluate -- PHOTO_FOLDER [options]
+const USAGE = `Usage: npm run evaluate -- PHOTO_FOLDER... [options]
 
   --server URL   The running server (default http://127.0.0.1:8787)
   --baseline     Start the stock classifier, and score that instead
+  --names-alone  Score the encoder's likeness to each breed's name, with no fitted head
   --split NAME   The photos to score (default check)
   --breeds       Add the popular, weak and unmeasured breeds
   --altered N    Add how well the first answer holds on worse shots of N photos
@@ -34,7 +36,7 @@ function ask(server: string, label: string, photos: LabelledPhoto[], alter?: Alt
   });
 }
 
-async function alterationReport(server: string, originals: Awaited<ReturnType<typeof ask>>) {
+async function alterationReport(server: string, originals: Outcome[]) {
   const before = new Map(originals.map((outcome) => [outcome.photo, firstName(outcome)]));
   const rows = [['unaltered', originals.length, '', percent(shareOf(originals, isFirstRight))]];
   for (const [name, alter] of Object.entries(ALTERATIONS)) {
@@ -51,26 +53,27 @@ await runTool(async () => {
     options: {
       server: { type: 'string', default: 'http://127.0.0.1:8787' },
       baseline: { type: 'boolean' },
+      'names-alone': { type: 'boolean' },
       split: { type: 'string', default: 'check' },
       breeds: { type: 'boolean' },
       altered: { type: 'string', default: '0' },
     },
   });
-  const [folder] = positionals;
   const alteredCount = Number(values.altered);
-  if (!folder || !(alteredCount >= 0)) throw new Error(USAGE);
+  if (positionals.length === 0 || !(alteredCount >= 0)) throw new Error(USAGE);
 
-  const allPhotos = readLabelledPhotos(folder);
-  const photos = allPhotos.filter(({ split }) => split === values.split);
-  if (photos.length === 0)
-    throw new Error(`${folder} has no photos in the split "${values.split}".`);
+  const folders = positionals.map(readLabelledPhotos);
+  const photos = folders.flat().filter(({ split }) => split === values.split);
+  if (photos.length === 0) throw new Error(`No photos are in the split "${values.split}".`);
 
-  const baseline = values.baseline ? await startServer('baseline') : undefined;
+  const baseline = values.baseline ? await startBaseline() : undefined;
   const server = baseline?.url ?? values.server.replace(/\/$/, '');
-  const outcomes = await ask(server, values.split, photos);
-  console.log(summaryReport(outcomes, allPhotos));
+  const outcomes = values['names-alone']
+    ? await answerByNames(photos)
+    : await ask(server, values.split, photos);
+  console.log(summaryReport(outcomes, folders[0] ?? []));
   if (values.breeds) console.log(breedReport(outcomes));
-  if (alteredCount > 0) {
+  if (alteredCount > 0 && !values['names-alone']) {
     console.log(
       await alterationReport(server, spreadSample(outcomes.filter(hasBreed), alteredCount)),
     );

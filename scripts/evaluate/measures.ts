@@ -1,21 +1,19 @@
-import type { IdentifyResponse } from '@petbreed/contract';
-import { ORDINARY_CAT_SET, ORDINARY_CATS, type LabelledPhoto } from '../photos/labelled-photos';
+import { MIXED_BREED_NAME, type IdentifyResponse } from '@petbreed/contract';
+import { acceptedNames, type LabelledPhoto } from '../photos/labelled-photos';
 
 export interface Outcome {
-  photo: Pick<LabelledPhoto, 'set' | 'species' | 'breed'>;
+  photo: LabelledPhoto;
   answer: IdentifyResponse;
 }
 
 /** The app hides candidates under this. */
 const SHOWN_FROM = 0.1;
+const STRONG_FROM = 0.8;
 const CALIBRATION_BINS = 10;
 
-export const hasBreed = ({ photo }: Outcome) => photo.breed !== '';
+export const hasBreed = ({ photo }: Outcome) => acceptedNames(photo).length > 0;
 export const firstName = ({ answer }: Outcome) => answer.candidates[0]?.name;
 export const firstScore = ({ answer }: Outcome) => answer.candidates[0]?.confidence ?? 0;
-
-export const acceptedNames = (photo: Outcome['photo']) =>
-  photo.set === ORDINARY_CAT_SET ? ORDINARY_CATS : [photo.breed];
 
 export const isSpeciesRight = ({ photo, answer }: Outcome) => answer.species === photo.species;
 
@@ -28,6 +26,12 @@ export const isShown = ({ photo, answer }: Outcome) =>
     .some(
       ({ name, confidence }) => confidence >= SHOWN_FROM && acceptedNames(photo).includes(name),
     );
+
+export const isCalledMix = (outcome: Outcome) => firstName(outcome) === MIXED_BREED_NAME;
+
+/** What the app words as a strong resemblance to one breed. */
+export const isGivenOneBreed = (outcome: Outcome) =>
+  !isCalledMix(outcome) && firstScore(outcome) >= STRONG_FROM;
 
 export const mean = (values: number[]) => values.reduce((sum, v) => sum + v, 0) / values.length;
 
@@ -55,11 +59,3 @@ export function calibrationError(outcomes: Outcome[]): number {
   }
   return error / outcomes.length;
 }
-
-/** Each set weighs the same, whatever its size. */
-export const meanErrorOverSets = (outcomes: Outcome[]) =>
-  mean(
-    [...groupBy(outcomes, ({ photo }) => photo.set).values()].map(
-      (set) => 1 - shareOf(set, isFirstRight),
-    ),
-  );

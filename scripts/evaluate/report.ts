@@ -1,7 +1,9 @@
+import { basename } from 'node:path';
 import { breeds } from '@petbreed/catalog';
-import { IMAGENET_BREEDS } from '@petbreed/server/recognition/imagenet-breeds';
+import { MIXED_BREED_NAME } from '@petbreed/contract';
+import { IMAGENET_BREEDS } from '../baseline/imagenet-breeds';
 import { table } from '../command-line';
-import type { LabelledPhoto } from '../photos/labelled-photos';
+import { acceptedNames, type LabelledPhoto } from '../photos/labelled-photos';
 import {
   calibrationError,
   firstName,
@@ -11,7 +13,8 @@ import {
   isFirstRight,
   isShown,
   isSpeciesRight,
-  meanErrorOverSets,
+  isCalledMix,
+  isGivenOneBreed,
   shareOf,
   type Outcome,
 } from './measures';
@@ -23,58 +26,68 @@ const IMAGENET_NAMES = new Set(IMAGENET_BREEDS.map(({ name }) => name));
 export const percent = (share: number) =>
   Number.isNaN(share) ? '–' : `${(share * 100).toFixed(1)}%`;
 
-function accuracyRow(label: string, outcomes: Outcome[]) {
+function accuracyRow([label, outcomes]: [string, Outcome[]]) {
   const withBreed = outcomes.filter(hasBreed);
+  const dogs = outcomes.filter(({ photo }) => photo.species === 'dog');
   return [
     label,
     outcomes.length,
     percent(shareOf(withBreed, isFirstRight)),
     percent(shareOf(withBreed, isShown)),
     percent(shareOf(outcomes, isSpeciesRight)),
+    percent(shareOf(dogs, isCalledMix)),
+    percent(shareOf(dogs, isGivenOneBreed)),
   ];
 }
 
-/** `allPhotos` is the whole index, which tells how many training photos each breed has. */
-export function summaryReport(outcomes: Outcome[], allPhotos: LabelledPhoto[]): string {
-  const training = groupBy(
-    allPhotos.filter(({ split }) => split === 'train'),
-    ({ breed }) => breed,
+const accuracyTable = (title: string, subsets: [string, Outcome[]][]) =>
+  table(
+    [title, 'Count', 'First', 'Shown', 'Species', 'Dogs called a mix', 'Or one breed at 0.80'],
+    subsets.map(accuracyRow),
   );
+
+/** ImageNet models were trained on the `stanford` photos, so those flatter the baseline. */
+const suitsBaseline = ({ photo }: Outcome) =>
+  photo.set !== 'stanford' && acceptedNames(photo).some((name) => IMAGENET_NAMES.has(name));
+
+function folderReport([folder, outcomes]: [string, Outcome[]]): string {
   const withBreed = outcomes.filter(hasBreed);
-  const subsets: [string, Outcome[]][] = [
-    ...groupBy(outcomes, ({ photo }) => photo.set),
-    [
-      'All pets outside scenes',
-      outcomes.filter(({ photo }) => photo.species !== 'none' && photo.set !== 'scenes'),
-    ],
-    [
-      `Breeds with under ${FEW_TRAINING_PHOTOS} training photos`,
-      withBreed.filter(
-        ({ photo }) =>
-          training.size > 0 && (training.get(photo.breed)?.length ?? 0) < FEW_TRAINING_PHOTOS,
-      ),
-    ],
-    [
-      'ImageNet breeds, stanford aside',
-      withBreed.filter(({ photo }) => photo.set !== 'stanford' && IMAGENET_NAMES.has(photo.breed)),
-    ],
-    ['First score 0.90 or more', withBreed.filter((outcome) => firstScore(outcome) >= 0.9)],
-    [
-      'First score 0.70 to 0.90',
-      withBreed.filter((outcome) => firstScore(outcome) >= 0.7 && firstScore(outcome) < 0.9),
-    ],
-    ['First score under 0.50', withBreed.filter((outcome) => firstScore(outcome) < 0.5)],
-  ];
-  const rows = subsets.map(([label, subset]) => accuracyRow(label, subset));
+  const sets = groupBy(outcomes, ({ photo }) => photo.set);
   return [
-    table(['Photos', 'Count', 'First', 'Shown', 'Species'], rows),
-    `Wrong first answers, averaged over the breed sets: ${percent(meanErrorOverSets(withBreed))}`,
+    accuracyTable(basename(folder), [
+      ...sets,
+      ['All with a breed', withBreed],
+      ['Breeds that the baseline can name, stanford aside', withBreed.filter(suitsBaseline)],
+      ['First score 0.90 or more', withBreed.filter((outcome) => firstScore(outcome) >= 0.9)],
+      ['First score under 0.50', withBreed.filter((outcome) => firstScore(outcome) < 0.5)],
+    ]),
     `Calibration error: ${calibrationError(withBreed).toFixed(3)}\n`,
   ].join('\n');
 }
 
+/** A breed is rare when `reference`, the index of one folder, has few training photos of it. */
+export function summaryReport(outcomes: Outcome[], reference: LabelledPhoto[]): string {
+  const training = groupBy(
+    reference.filter(({ split }) => split === 'train'),
+    ({ breed }) => breed,
+  );
+  const isRare = ({ photo }: Outcome) =>
+    !['', MIXED_BREED_NAME].includes(photo.breed) &&
+    (training.get(photo.breed)?.length ?? 0) < FEW_TRAINING_PHOTOS;
+  return [
+    ...[...groupBy(outcomes, ({ photo }) => photo.folder)].map(folderReport),
+    accuracyTable('All folders', [
+      ['All with a breed', outcomes.filter(hasBreed)],
+      [`Under ${FEW_TRAINING_PHOTOS} training photos in the first folder`, outcomes.filter(isRare)],
+    ]),
+  ].join('\n');
+}
+
 export function breedReport(outcomes: Outcome[]): string {
-  const byBreed = groupBy(outcomes.filter(hasBreed), ({ photo }) => photo.breed);
+  const byBreed = groupBy(
+    outcomes.filter(({ photo }) => photo.breed),
+    ({ photo }) => photo.breed,
+  );
   const row = (name: string) => {
     const photos = byBreed.get(name);
     if (!photos) return [name, 'unmeasured', '', ''];

@@ -6,6 +6,7 @@ import type { Random } from './random';
 
 const COUNT = 60;
 const SIDE = 256;
+const LABEL = { split: 'train', set: 'blank', species: 'none', breed: '', source: '' } as const;
 
 /** Walls, pockets and covered lenses: pictures of nothing, which the photo sets lack. */
 export async function drawBlankPhotos(folder: string, random: Random): Promise<LabelledPhoto[]> {
@@ -23,7 +24,7 @@ export async function drawBlankPhotos(folder: string, random: Random): Promise<L
     const path = join(folder, file);
     const picture = sharp(pixels, { raw: { width: cells, height: cells, channels: 3 } });
     await writeFile(path, await picture.resize(SIDE, SIDE).jpeg().toBuffer());
-    photos.push({ file, path, split: 'train', set: 'blank', species: 'none', breed: '' });
+    photos.push({ ...LABEL, folder, file, path });
   }
   return photos;
 }

@@ -1,41 +1,25 @@
 import { logitsOf, type Linear } from '@petbreed/server/recognition/linear';
 import { scale, softmax } from '@petbreed/server/recognition/vectors';
-import { acceptedNames, mean } from '../evaluate/measures';
-import { breedIndex, BREEDS } from './classes';
-import type { EmbeddedPhoto } from './embed-photos';
-import { featuresOf, type Stage } from './fit-scores';
+import { mean } from '../evaluate/measures';
 import { at } from './matrix';
+import type { Example } from './softmax-regression';
 
-const SHARPNESSES = Array.from({ length: 31 }, (_, step) => 0.6 + step * 0.04);
+const SHARPNESSES = Array.from({ length: 81 }, (_, step) => 0.4 + step * 0.02);
 
-/**
- * Taken off the logits of "none". No training photo has a small pet in a cluttered room, so without
- * it such photos lean to "none".
- */
-const NONE_HANDICAP = 2;
-
-/** Scales the logits to make the tune photos' breeds likeliest: temperature scaling. */
-export function calibrate(stage: Stage, fitted: Linear, tuning: EmbeddedPhoto[]): Linear {
-  const photos = tuning
-    .filter(({ breed }) => breed)
-    .map((photo) => ({
-      logits: logitsOf(fitted, featuresOf(stage, photo)),
-      right: acceptedNames(photo).map(breedIndex),
-    }));
-  const surprise = (sharpness: number) =>
+/** Scales the logits to make the held-out examples' labels likeliest: temperature scaling. */
+export function calibrate(fitted: Linear, heldOut: Example[]): Linear {
+  const logits = heldOut.map(({ features }) => logitsOf(fitted, features));
+  const surprises = SHARPNESSES.map((sharpness) =>
     mean(
-      photos.map(({ logits, right }) => {
-        const scores = softmax(scale(logits, sharpness));
-        return -Math.log(right.reduce((total, index) => total + at(scores, index), 1e-9));
+      heldOut.map(({ classes }, example) => {
+        const scores = softmax(scale(at(logits, example), sharpness));
+        return -Math.log(classes.reduce((total, index) => total + at(scores, index), 1e-9));
       }),
-    );
-  const sharpness = SHARPNESSES.reduce((best, next) =>
-    surprise(next) < surprise(best) ? next : best,
+    ),
   );
+  const sharpness = at(SHARPNESSES, surprises.indexOf(Math.min(...surprises)));
   return {
     rows: fitted.rows.map((row) => scale(row, sharpness)),
-    bias: fitted.bias.map(
-      (value, index) => value * sharpness - (index < BREEDS.length ? 0 : NONE_HANDICAP),
-    ),
+    bias: scale(fitted.bias, sharpness),
   };
 }

@@ -1,35 +1,34 @@
-import { breeds } from '@petbreed/catalog';
-import type { BreedNames } from '@petbreed/server/recognition/answer';
-import type { LabelledPhoto } from '../photos/labelled-photos';
+import { breeds, type Species } from '@petbreed/catalog';
+import { MIXED_BREED_NAME } from '@petbreed/contract';
+import type { EmbedTexts } from './embed-texts';
+import { meanRow } from './matrix';
 
-const breedsOf = (species: 'dog' | 'cat') => breeds.filter((breed) => breed.species === species);
-
-/** In the order of the head's scores. */
-export const BREEDS = [...breedsOf('dog'), ...breedsOf('cat')];
-
-export const BREED_NAMES: BreedNames = {
-  dog: breedsOf('dog').map(({ name }) => name),
-  cat: breedsOf('cat').map(({ name }) => name),
-};
-
-/** "None" has two scores after the breeds, since a wolf and a receipt have nothing in common. */
-const NONE_CLASSES = [BREEDS.length, BREEDS.length + 1];
-export const CLASS_COUNT = BREEDS.length + NONE_CLASSES.length;
-
-export function breedIndex(name: string): number {
-  const index = BREEDS.findIndex((breed) => breed.name === name);
-  if (index < 0)
-    throw new Error(`The photos' index names "${name}", which is not in the catalogue.`);
-  return index;
+/** Something that the head scores, with what the encoder expects it to look like from words alone. */
+export interface NamedClass {
+  name: string;
+  expected: Float32Array;
 }
 
-/** The classes that a photo's label allows: its breed, or else any of its species. */
-export function allowedClasses({
-  set,
-  species,
-  breed,
-}: Pick<LabelledPhoto, 'set' | 'species' | 'breed'>): number[] {
-  if (species === 'none')
-    return set === 'lookalikes' ? NONE_CLASSES.slice(1) : NONE_CLASSES.slice(0, 1);
-  return (breed ? [breed] : BREED_NAMES[species]).map(breedIndex);
+const promptsFor = (name: string, species: Species) => [
+  `a photo of a ${name}, a type of ${species}.`,
+  name,
+  `${name} ${species}`,
+  `a ${name} ${species} breed`,
+  `this is a photo of a ${name}.`,
+  `${name} ${species === 'cat' ? 'kitten' : 'puppy'}`,
+];
+
+/** The catalogue's breeds of a species. */
+export async function breedClasses(species: Species, embed: EmbedTexts): Promise<NamedClass[]> {
+  const classes: NamedClass[] = [];
+  for (const { name } of breeds.filter((breed) => breed.species === species)) {
+    classes.push({ name, expected: await embed(promptsFor(name, species)) });
+  }
+  return classes;
 }
+
+/** No words describe a mix, so it is expected to look like the average dog. */
+export const withMixedBreed = (dogs: NamedClass[]): NamedClass[] => [
+  ...dogs,
+  { name: MIXED_BREED_NAME, expected: meanRow(dogs.map(({ expected }) => expected)) },
+];

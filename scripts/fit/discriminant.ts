@@ -1,6 +1,5 @@
 import type { Linear } from '@petbreed/server/recognition/linear';
 import { dot, scale } from '@petbreed/server/recognition/vectors';
-import { BREEDS } from './classes';
 import {
   addToDiagonal,
   at,
@@ -16,6 +15,8 @@ import {
 /** A breed's name counts as this many photos of it. */
 const NAME_WORTH_IN_PHOTOS = 5;
 const NAME_RIDGE = 0.01;
+/** Lets the regression learn what all breeds share. */
+const KERNEL_OFFSET = 0.15;
 /** How far the covariance is drawn towards a sphere. */
 const SHRINKAGE = 0.5;
 
@@ -26,8 +27,8 @@ const SHRINKAGE = 0.5;
 async function meansFromNames(names: Matrix, means: Matrix, counts: number[]): Promise<Matrix> {
   const anyName = meanRow(names);
   const centred = names.map((name) => plus(name, anyName, -1));
-  const kernel = (await timesTransposed(centred, centred)).map((row, i) =>
-    row.map((value, j) => value + (at(BREEDS, i).species === at(BREEDS, j).species ? 0.15 : 0.1)),
+  const kernel = (await timesTransposed(centred, centred)).map((row) =>
+    row.map((value) => value + KERNEL_OFFSET),
   );
   const inverse = invert(
     addToDiagonal(

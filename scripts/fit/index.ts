@@ -1,47 +1,45 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { showDownloadProgress } from '@petbreed/server/lib/download-progress';
-import { openEncoders } from '@petbreed/server/recognition/model/encoders/open';
+import type { Species } from '@petbreed/catalog';
+import type { StoredHead } from '@petbreed/server/recognition/head';
 import { storeLinear } from '@petbreed/server/recognition/linear';
-import { prepareModel } from '@petbreed/server/recognition/model/prepare';
-import type { Head } from '@petbreed/server/recognition/recognizer';
-import { readSettings } from '@petbreed/server/settings';
+import { ENCODER } from '@petbreed/server/recognition/model/encoder';
 import { runTool } from '../command-line';
-import { readLabelledPhotos } from '../photos/labelled-photos';
+import { ALTERATIONS } from '../photos/alterations';
+import { readLabelledPhotos, spreadSample } from '../photos/labelled-photos';
 import { drawBlankPhotos } from './blank-photos';
-import { openVectorCache } from './cache';
-import { calibrate } from './calibrate';
-import { BREED_NAMES } from './classes';
-import {
-  withCropsRestyled,
-  withoutImplausibleListings,
-  withoutNearDuplicates,
-} from './clean-photos';
-import { embedNames } from './embed-names';
-import { embedPhotos } from './embed-photos';
+import { breedClasses, withMixedBreed } from './classes';
+import type { EmbeddedPhoto } from './embed-photos';
+import { fitBreeds } from './fit-breeds';
 import { fitLocator } from './fit-locator';
-import { fitScores } from './fit-scores';
+import { fitSpecies } from './fit-species';
+import { withoutNearDuplicates } from './near-duplicates';
 import { seededRandom } from './random';
+import { openWorkbench } from './workbench';
 
 const HEAD_FILE = new URL('../../apps/server/src/recognition/head.json', import.meta.url);
+/** Adoption listings, which give pedigree names to what are mostly ordinary cats. */
+const MISLABELLED_SET = 'shelter-cats';
+/** Blurred copies teach the head that a shaky photo is no sign of any breed. */
+const BLURRED_SHARE = 1 / 16;
 
 await runTool(async () => {
-  const folder = process.argv[2];
-  if (!folder) throw new Error('Usage: npm run fit -- PHOTO_FOLDER');
-  const labelled = readLabelledPhotos(folder);
+  const folders = process.argv.slice(2);
+  if (folders.length === 0) throw new Error('Usage: npm run fit -- PHOTO_FOLDER...');
+  const labelled = folders.flatMap(readLabelledPhotos).filter(({ set }) => set !== MISLABELLED_SET);
   for (const needed of ['train', 'tune']) {
     if (!labelled.some(({ split }) => split === needed))
-      throw new Error(`${folder} has no photos in the split "${needed}".`);
+      throw new Error(`No photos are in the split "${needed}".`);
   }
 
-  const { MODEL_DIR, CORES } = readSettings(process.env);
-  await prepareModel(MODEL_DIR, showDownloadProgress(process.stderr));
-  const encoders = await openEncoders(MODEL_DIR, CORES);
-  const workDir = join(MODEL_DIR, 'fit');
-  const cache = await openVectorCache(join(workDir, 'embeddings'));
-  const names = await embedNames(workDir, cache);
-  const blanks = await drawBlankPhotos(join(workDir, 'blanks'), seededRandom('blanks'));
-  const photos = await embedPhotos([...labelled, ...blanks], encoders, cache);
+  const { folder, encode, embedTexts, embedPhotos } = await openWorkbench();
+  console.error('Embedding names');
+  const classes = {
+    dog: await breedClasses('dog', embedTexts),
+    cat: await breedClasses('cat', embedTexts),
+  };
+  const blanks = await drawBlankPhotos(join(folder, 'blanks'), seededRandom('blanks'));
+  const photos = await embedPhotos([...labelled, ...blanks]);
 
   // Check photos serve only to remove their own near duplicates from the training photos.
   const candidates = photos.filter(({ split }) => split === 'train');
@@ -49,20 +47,29 @@ await runTool(async () => {
     candidates,
     photos.filter(({ split }) => split !== 'train'),
   );
-  const training = withCropsRestyled(withoutImplausibleListings(distinct, names));
-  const tuning = photos.filter(({ split }) => split === 'tune');
+  const toBlur = spreadSample(distinct, distinct.length * BLURRED_SHARE);
+  const training = [...distinct, ...(await embedPhotos(toBlur, ALTERATIONS.blur))];
   console.error(
-    `Fitting on ${training.length} photos, without ${candidates.length - distinct.length} near ` +
-      `duplicates and ${distinct.length - training.length} implausible listings`,
+    `Fitting on ${distinct.length} photos and ${toBlur.length} blurred copies, without ` +
+      `${candidates.length - distinct.length} near duplicates`,
   );
 
-  const quick = calibrate('quick', await fitScores('quick', training, names), tuning);
-  const full = calibrate('full', await fitScores('full', training, names), tuning);
-  const head: Head = {
-    names: BREED_NAMES,
-    locator: storeLinear(await fitLocator(training, encoders, seededRandom('collages'))),
-    quick: storeLinear(quick),
-    full: storeLinear(full),
+  async function breedLayer(species: Species, named = classes[species]) {
+    const isOfSpecies = (photo: EmbeddedPhoto) => photo.species === species;
+    const { names, layer, leftOut } = await fitBreeds(species, named, {
+      training: training.filter(isOfSpecies),
+      tuning: photos.filter(({ split }) => split === 'tune').filter(isOfSpecies),
+    });
+    for (const name of leftOut) console.error(`Left out ${name}: it took others' photos`);
+    return { names, layer: storeLinear(layer) };
+  }
+
+  const head: StoredHead = {
+    encoder: ENCODER.sha256,
+    species: await fitSpecies(classes, training, embedTexts),
+    dog: await breedLayer('dog', withMixedBreed(classes.dog)),
+    cat: await breedLayer('cat'),
+    locator: storeLinear(await fitLocator(distinct, encode, seededRandom('collages'))),
   };
   await writeFile(HEAD_FILE, `${JSON.stringify(head, null, 2)}\n`);
   console.error('Wrote head.json. Restart the server, and score it with npm run evaluate.');

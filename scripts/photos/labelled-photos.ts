@@ -9,13 +9,24 @@ const rowSchema = z.object({
   species: z.enum(['cat', 'dog', 'none']),
   /** Empty when only the species is known. */
   breed: z.string().default(''),
+  /** The home, breeder or collection that the photo came from, if known. */
+  source: z.string().default(''),
 });
 
-export type LabelledPhoto = z.infer<typeof rowSchema> & { path: string };
+export type LabelledPhoto = z.infer<typeof rowSchema> & { folder: string; path: string };
 
 /** Cats of no breed. Their coat length is hard to label, so either name counts for either. */
 export const ORDINARY_CATS = ['Domestic Shorthair', 'Domestic Longhair'];
-export const ORDINARY_CAT_SET = 'ordinary-cats';
+const ORDINARY_CAT_SETS = ['ordinary-cats', 'house-cats'];
+
+/** The names that are right for a photo: none, if only its species is known. */
+export function acceptedNames({ set, breed }: Pick<LabelledPhoto, 'set' | 'breed'>): string[] {
+  if (ORDINARY_CAT_SETS.includes(set)) return ORDINARY_CATS;
+  return breed ? [breed] : [];
+}
+
+export const foldersInEnvironment = () =>
+  [process.env.PHOTOS_DIR, process.env.EVERYDAY_PHOTOS_DIR].flatMap((folder) => folder || []);
 
 /** Reads a photo folder's index.tsv, whose first line names the columns. */
 export function readLabelledPhotos(folder: string): LabelledPhoto[] {
@@ -34,7 +45,7 @@ export function readLabelledPhotos(folder: string): LabelledPhoto[] {
     if (!parsed.success) {
       throw new Error(`${index}, line ${row + 2}:\n${z.prettifyError(parsed.error)}`);
     }
-    return [{ ...parsed.data, path: join(folder, parsed.data.file) }];
+    return [{ ...parsed.data, folder, path: join(folder, parsed.data.file) }];
   });
 }
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { calibrationError, isFirstRight, isShown, meanErrorOverSets } from '../evaluate/measures';
+import { calibrationError, isFirstRight, isGivenOneBreed, isShown } from '../evaluate/measures';
 
 const outcome = (set: string, breed: string, ...candidates: [string, number][]): any => ({
   photo: { set, breed, species: 'cat' },
@@ -17,6 +17,7 @@ test('a breed is shown from a score of exactly 0.10', () => {
 test('either coat length counts for an ordinary cat, and only there', () => {
   const longhair: [string, number] = ['Domestic Longhair', 0.9];
   expect(isFirstRight(outcome('ordinary-cats', 'Domestic Shorthair', longhair))).toBe(true);
+  expect(isFirstRight(outcome('house-cats', '', longhair))).toBe(true);
   expect(isFirstRight(outcome('web-cats', 'Domestic Shorthair', longhair))).toBe(false);
 });
 
@@ -25,7 +26,8 @@ test('calibration error weighs each bin by its photos', () => {
   expect(calibrationError([...sure, outcome('a', 'Manx', ['Korat', 0.6])])).toBeCloseTo(0.15);
 });
 
-test('each set weighs the same, and no answer is a wrong one', () => {
-  const right = outcome('large', 'Manx', ['Manx', 0.9]);
-  expect(meanErrorOverSets([right, right, right, outcome('small', 'Manx')])).toBe(0.5);
+test('a sure "Mixed Breed" is not a dog given one breed', () => {
+  const first = (name: string, score: number) => outcome('a', 'Mixed Breed', [name, score]);
+  const outcomes = [first('Pug', 0.8), first('Pug', 0.79), first('Mixed Breed', 0.99)];
+  expect(outcomes.map(isGivenOneBreed)).toEqual([true, false, false]);
 });

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { breeds } from '@petbreed/catalog';
 import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
-import { IMAGENET_BREEDS } from '@petbreed/server/recognition/imagenet-breeds';
+import { IMAGENET_BREEDS } from '../baseline/imagenet-breeds';
 import { POPULAR_DOGS } from '../evaluate/popular-dogs';
 import { readLabelledPhotos, spreadSample } from '../photos/labelled-photos';
 
@@ -23,9 +23,11 @@ test('reads an index as a spreadsheet saves it, with the columns in any order', 
     {
       breed: 'Löwchen',
       file: 'a.jpg',
+      folder,
       path: join(folder, 'a.jpg'),
       split: 'check',
       set: 'mine',
+      source: '',
       species: 'dog',
     },
   ]);

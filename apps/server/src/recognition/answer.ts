@@ -1,42 +1,38 @@
-import type { IdentifyResponse } from '@petbreed/contract';
-import { sum } from './vectors';
+import { MIXED_BREED_NAME, type IdentifyResponse } from '@petbreed/contract';
 
-/** The names behind a head's scores: the dogs, then the cats. Every further score is "none". */
-export interface BreedNames {
-  dog: string[];
-  cat: string[];
-}
+type Candidate = IdentifyResponse['candidates'][number];
+
+/** Every breed's chance. What they leave of 1 is the chance of "none". */
+export type Scores = Record<'dog' | 'cat', Candidate[]>;
 
 const MAX_CANDIDATES = 3;
 
-const breedCountOf = (names: BreedNames) => names.dog.length + names.cat.length;
+const totalOf = (candidates: Candidate[]) =>
+  candidates.reduce((total, { confidence }) => total + confidence, 0);
+
+/** A mix still resembles something: its own chance is shared out among the breeds that follow. */
+function withResemblances(ranked: Candidate[]): Candidate[] {
+  const [first, ...breeds] = ranked;
+  if (first?.name !== MIXED_BREED_NAME) return ranked;
+  const total = totalOf(breeds) || 1;
+  const share = ({ name, confidence }: Candidate) => ({
+    name,
+    confidence: first.confidence * (confidence / total),
+  });
+  return [first, ...breeds.map(share)];
+}
 
 /** The species comes from summed scores, so a dog like no one breed is still a dog. */
-export function toAnswer(scores: Float32Array, names: BreedNames): IdentifyResponse {
-  const breedCount = breedCountOf(names);
-  const bySpecies = {
-    dog: scores.subarray(0, names.dog.length),
-    cat: scores.subarray(names.dog.length, breedCount),
-  };
-  const species = sum(bySpecies.dog) >= sum(bySpecies.cat) ? 'dog' : 'cat';
+export function toAnswer(scores: Scores): IdentifyResponse {
+  const [dog, cat] = [totalOf(scores.dog), totalOf(scores.cat)];
   // A cat beside a dog splits the score between them, and is still no reason to find neither.
-  if (sum(scores.subarray(breedCount)) > 0.5) return { species: 'none', candidates: [] };
+  if (dog + cat < 0.5) return { species: 'none', candidates: [] };
 
-  const candidates = names[species]
-    .map((name, index) => ({ name, confidence: bySpecies[species][index] ?? 0 }))
-    .sort((a, b) => b.confidence - a.confidence)
+  const species = dog >= cat ? 'dog' : 'cat';
+  const candidates = withResemblances(
+    scores[species].toSorted((a, b) => b.confidence - a.confidence),
+  )
     .slice(0, MAX_CANDIDATES)
     .map(({ name, confidence }) => ({ name, confidence: Math.floor(confidence * 1e4) / 1e4 }));
   return { species, candidates };
-}
-
-/**
- * How far the small encoder's scores can be trusted alone: its likeliest dog, or "none". Cats do
- * not count, since it was trained on five kinds of cat and on 118 kinds of dog.
- */
-export function quickSureness(scores: Float32Array, names: BreedNames): number {
-  return Math.max(
-    sum(scores.subarray(breedCountOf(names))),
-    ...scores.subarray(0, names.dog.length),
-  );
 }

@@ -1,9 +1,14 @@
 import type { Region } from 'sharp';
 import type { Picture } from './decode';
-import { PATCH_GRID } from './model/onnx/transformer';
+import { PATCH_COUNT, PATCH_GRID } from './model/onnx/transformer';
 
-/** The mean chance of "pet" around a patch, from which the patch counts as part of the animal. */
-const ANIMAL_FROM = 0.35;
+type Size = Pick<Picture, 'width' | 'height'>;
+type Span = [start: number, end: number];
+
+/** The mean chance of "pet" around the likeliest patch, below which there is nothing to look at. */
+const ANIMAL_FROM = 0.25;
+/** Of that peak: the chance from which a patch counts as part of the animal. */
+const EDGE_OF_ANIMAL = 0.5;
 /** In patches. Ears and tails lie outside what is found. */
 const MARGIN = 1;
 /** An animal that fills more of the frame than this gains nothing from a closer look. */
@@ -11,19 +16,33 @@ const MAX_SHARE_OF_FRAME = 0.5;
 /** Less than this many pixels a side holds too little detail to tell a breed. */
 const MIN_SIDE = 160;
 
-type Span = [start: number, end: number];
+const rowOf = (patch: number) => Math.floor(patch / PATCH_GRID);
+const columnOf = (patch: number) => patch % PATCH_GRID;
 
-/** Lone patches are noise, so each is judged with its neighbours. */
-function meanAround(chances: Float32Array, row: number, column: number): number {
-  let sum = 0;
-  let count = 0;
-  for (let y = Math.max(0, row - 1); y <= Math.min(PATCH_GRID - 1, row + 1); y++) {
-    for (let x = Math.max(0, column - 1); x <= Math.min(PATCH_GRID - 1, column + 1); x++) {
-      sum += chances[y * PATCH_GRID + x] ?? 0;
-      count++;
+/** A patch and the eight around it, as far as the grid goes. */
+const around = (patch: number) =>
+  [-1, 0, 1]
+    .filter((across) => rowOf(patch + across) === rowOf(patch))
+    .flatMap((across) => [-1, 0, 1].map((down) => patch + across + down * PATCH_GRID))
+    .filter((neighbour) => neighbour >= 0 && neighbour < PATCH_COUNT);
+
+/** The patches of one animal: the likeliest, and all that join up with it. */
+function animalPatches(chances: Float32Array): number[] {
+  // Lone patches are noise, so each is judged with its neighbours.
+  const smooth = Array.from(
+    chances,
+    (_, patch) => around(patch).reduce((total, each) => total + (chances[each] ?? 0), 0) / 9,
+  );
+  const peak = Math.max(...smooth);
+  if (peak < ANIMAL_FROM) return [];
+
+  const found = new Set([smooth.indexOf(peak)]);
+  for (const patch of found) {
+    for (const neighbour of around(patch)) {
+      if ((smooth[neighbour] ?? 0) >= EDGE_OF_ANIMAL * peak) found.add(neighbour);
     }
   }
-  return sum / count;
+  return [...found];
 }
 
 function pixelSpan(patches: number[], size: number): Span {
@@ -41,29 +60,20 @@ function widen([start, end]: Span, wanted: number, size: number) {
   };
 }
 
+export const shareOfFrame = (region: Size, picture: Size) =>
+  (region.width * region.height) / (picture.width * picture.height);
+
 /** Where to look closer, given each patch's chance of showing a pet; nowhere, if the frame will do. */
-export function closerRegion(
-  chances: Float32Array,
-  picture: Pick<Picture, 'width' | 'height'>,
-): Region | undefined {
-  const found = Array.from(chances, (_, index) => ({
-    row: Math.floor(index / PATCH_GRID),
-    column: index % PATCH_GRID,
-  })).filter(({ row, column }) => meanAround(chances, row, column) >= ANIMAL_FROM);
+export function closerRegion(chances: Float32Array, picture: Size): Region | undefined {
+  const found = animalPatches(chances);
   if (found.length === 0) return undefined;
 
-  const across = pixelSpan(
-    found.map(({ column }) => column),
-    picture.width,
-  );
-  const down = pixelSpan(
-    found.map(({ row }) => row),
-    picture.height,
-  );
+  const across = pixelSpan(found.map(columnOf), picture.width);
+  const down = pixelSpan(found.map(rowOf), picture.height);
   // No narrower than 3:4, so that squeezing it into a square keeps the animal's build.
   const shortSide = Math.max(MIN_SIDE, 0.75 * Math.max(across[1] - across[0], down[1] - down[0]));
   const x = widen(across, shortSide, picture.width);
   const y = widen(down, shortSide, picture.height);
-  if (x.length * y.length > MAX_SHARE_OF_FRAME * picture.width * picture.height) return undefined;
-  return { left: x.offset, top: y.offset, width: x.length, height: y.length };
+  const region = { left: x.offset, top: y.offset, width: x.length, height: y.length };
+  return shareOfFrame(region, picture) > MAX_SHARE_OF_FRAME ? undefined : region;
 }

@@ -1,9 +1,10 @@
 import { workerData } from 'node:worker_threads';
-import { openEncoders } from './model/encoders/open';
-import head from './head.json';
+import storedHead from './head.json';
+import { loadHead } from './head';
+import { openEncoder } from './model/encoder';
 import type { WorkerSettings } from './pool';
 import { createRecognizer } from './recognizer';
 
 const { modelDir, threads } = workerData as WorkerSettings;
 
-export default createRecognizer(await openEncoders(modelDir, threads), head);
+export default createRecognizer(loadHead(storedHead), await openEncoder(modelDir, threads));

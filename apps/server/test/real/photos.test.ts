@@ -46,6 +46,27 @@ describe('generated pictures', () => {
   });
 });
 
+describe("the app's own drawings, on which nothing is fitted", () => {
+  const folder = join(import.meta.dirname, '../../../mobile/assets/portraits');
+  const portraitOf = (id: string) =>
+    readFileSync(
+      join(
+        folder,
+        readdirSync(folder).find((name) => name.startsWith(`${id}-`))!,
+      ),
+    );
+
+  test.each([
+    ['beagle', 'dog', 'Beagle'],
+    ['pug', 'dog', 'Pug'],
+    ['siamese', 'cat', 'Siamese'],
+    ['sphynx', 'cat', 'Sphynx'],
+  ])('the %s is recognized', async (id, species, name) => {
+    const answer = await identify(portraitOf(id));
+    expect([answer.species, answer.candidates[0].name]).toEqual([species, name]);
+  });
+});
+
 describe('bad input', () => {
   const firstPart = (file: Buffer) => file.subarray(0, Math.floor(file.length * 0.6));
   const cutOff = (type) => async () => firstPart(await landscape().toFormat(type).toBuffer());

@@ -14,7 +14,6 @@ import { scratchFolder } from '../support/server';
 vi.mock('node:timers/promises', () => ({ setTimeout: vi.fn() }));
 // Real, but open to failure on demand: tests may run as root, whom no permission stops.
 vi.mock('node:fs/promises', { spy: true });
-vi.mock('../../src/recognition/model/encoders/files', () => ({ ENCODERS: {} }));
 afterEach(() => void vi.unstubAllEnvs().resetAllMocks());
 
 const { readdir, readFile, writeFile } = files;

@@ -1,75 +1,71 @@
 import { breeds } from '@petbreed/catalog';
-import { identifyResponseSchema } from '@petbreed/contract';
+import { identifyResponseSchema, MIXED_BREED_NAME } from '@petbreed/contract';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { toAnswer } from '../../src/recognition/answer';
+import { loadHead } from '../../src/recognition/head';
 import head from '../../src/recognition/head.json';
 import { loadLinear, storeLinear } from '../../src/recognition/linear';
 import { closerRegion } from '../../src/recognition/locate';
-import { createReferee } from '../../src/recognition/referee';
-import { softmax, sum } from '../../src/recognition/vectors';
+import { unit } from '../../src/recognition/vectors';
 
 fc.configureGlobal({ seed: 20270106 });
 const floats = (length: number, min: number, max: number) =>
   fc.float32Array({ minLength: length, maxLength: length, min, max, noNaN: true });
 
-test.each(['dog', 'cat'] as const)('the head names exactly the %ss of the catalogue', (species) => {
-  const names = breeds.filter((breed) => breed.species === species).map(({ name }) => name);
-  expect(head.names[species]).toEqual(names);
+/** Known by name alone, and found by `npm run fit` to take other breeds' photos. */
+const LEFT_OUT: string[] = [];
+
+describe('the head', () => {
+  test.each(['dog', 'cat'] as const)('names the %ss of the catalogue', (species) => {
+    const names = breeds.filter((breed) => breed.species === species).map(({ name }) => name);
+    const expected = [...names, ...(species === 'dog' ? [MIXED_BREED_NAME] : [])];
+    expect(head[species].names).toEqual(expected.filter((name) => !LEFT_OUT.includes(name)));
+  });
+
+  test('is refused with another encoder', () => {
+    expect(() => loadHead({ ...head, encoder: 'another' })).toThrow(/another encoder/);
+  });
+
+  test('gives any embedding an answer that fits the contract, best first', () => {
+    const { score } = loadHead(head);
+    fc.assert(
+      fc.property(floats(768, -1, 1), (values) => {
+        const answer = identifyResponseSchema.parse(toAnswer(score(unit(values.with(0, 1)))));
+        const scores = answer.candidates.map(({ confidence }) => confidence);
+        expect(scores).toEqual(scores.toSorted((a, b) => b - a));
+        expect(scores).toHaveLength(answer.species === 'none' ? 0 : 3);
+      }),
+    );
+  });
 });
 
 describe('an answer', () => {
-  const names = { dog: ['Pug', 'Boxer', 'Akita', 'Collie'], cat: ['Manx', 'Korat'] };
-
-  test('fits the contract, best first, within one species', () => {
-    fc.assert(
-      fc.property(floats(8, -30, 30), (logits) => {
-        const { species, candidates } = identifyResponseSchema.parse(
-          toAnswer(softmax(logits), names),
-        );
-        const scores = candidates.map(({ confidence }) => confidence);
-        expect(scores).toEqual(scores.toSorted((a, b) => b - a));
-        expect(candidates).toHaveLength({ dog: 3, cat: 2, none: 0 }[species]);
-        for (const { name } of candidates) expect(names[species]).toContain(name);
-      }),
-    );
-  });
+  const listed = (scores: object) =>
+    Object.entries(scores).map(([name, confidence]) => ({ name, confidence }));
+  const answerTo = (dog: object, cat = {}) => toAnswer({ dog: listed(dog), cat: listed(cat) });
 
   test('calls a dog like no one breed a dog, and does not rescale its scores', () => {
-    const answer = toAnswer(Float32Array.of(0.125, 0.125, 0.125, 0.125, 0.25, 0, 0.25, 0), names);
-    expect(answer.species).toBe('dog');
-    expect(answer.candidates[0].confidence).toBe(0.125);
+    const dogs = { Pug: 0.125, Boxer: 0.125, Akita: 0.125, Collie: 0.125 };
+    expect(answerTo(dogs, { Manx: 0.25 })).toEqual({
+      species: 'dog',
+      candidates: listed(dogs).slice(0, 3),
+    });
   });
 
-  test('finds a pet when a cat and a dog share the score', () => {
-    expect(toAnswer(Float32Array.of(0.3, 0, 0, 0, 0.32, 0, 0.38, 0), names).species).toBe('cat');
-  });
-});
-
-describe('the referee', () => {
-  const referee = createReferee(['Collie', 'Labradoodle', 'Border Collie']);
-  const BORDER_COLLIE_CLASS = 232;
-
-  test('is asked only about close calls among breeds that it knows', () => {
-    expect(referee.isNeeded(Float32Array.of(0.5, 0.05, 0.45, 0))).toBe(true);
-    expect(referee.isNeeded(Float32Array.of(0.9, 0.05, 0.05, 0))).toBe(false);
-    expect(referee.isNeeded(Float32Array.of(0.5, 0.45, 0.05, 0))).toBe(false);
+  test('finds a pet when a cat and a dog share the score, and none when they have under half', () => {
+    expect(answerTo({ Pug: 0.3 }, { Manx: 0.32 }).species).toBe('cat');
+    expect(answerTo({ Pug: 0.3 }, { Manx: 0.19 })).toEqual({ species: 'none', candidates: [] });
   });
 
-  test('can overturn a close call', () => {
-    const opinion = new Float32Array(1000).fill(1e-4).with(BORDER_COLLIE_CLASS, 0.9);
-    expect(referee.settle(Float32Array.of(0.5, 0.05, 0.45, 0), opinion)[2]).toBeGreaterThan(0.9);
+  test("shares a mix's chance among the breeds that it resembles", () => {
+    const { candidates } = answerTo({ Pug: 0.0625, 'Mixed Breed': 0.75, Boxer: 0.1875 });
+    expect(candidates).toEqual(listed({ 'Mixed Breed': 0.75, Boxer: 0.5625, Pug: 0.1875 }));
   });
 
-  test('leaves the other scores, and the total, as they were', () => {
-    fc.assert(
-      fc.property(floats(4, -30, 30), floats(1000, -80, 80), (ours, theirs) => {
-        const scores = softmax(ours);
-        const settled = referee.settle(scores, softmax(theirs));
-        expect([settled[1], settled[3]]).toEqual([scores[1], scores[3]]);
-        expect(sum(settled)).toBeCloseTo(1, 4);
-      }),
-    );
+  test('treats a mix that is not first like any breed', () => {
+    const dogs = { Boxer: 0.625, 'Mixed Breed': 0.25, Pug: 0.125 };
+    expect(answerTo(dogs).candidates).toEqual(listed(dogs));
   });
 });
 
@@ -99,6 +95,14 @@ describe('the closer look', () => {
         }
       }),
     );
+  });
+
+  test('takes one animal, not the stretch between two', () => {
+    const other = square(9, 10, 3);
+    const both = square(1, 1, 4).map((chance, patch) => chance + other[patch]);
+    const picture = { width: 1024, height: 768 };
+    expect(closerRegion(both, picture)).toEqual(closerRegion(square(1, 1, 4), picture));
+    expect(closerRegion(both, picture)).toBeDefined();
   });
 
   test('is not taken for an animal that fills the frame, or for one stray patch', () => {

@@ -3,7 +3,7 @@ import { readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { homedir } from 'node:os';
 import { join } from 'node:path';
 import { download, isIntact, SHARED_WRITE, type DownloadProgress, type HubFile } from './download';
-import { ENCODERS } from './encoders/files';
+import { ENCODER } from './encoder';
 
 /** A model file, and how to make it from a published checkpoint. */
 export interface ModelRecipe {
@@ -21,7 +21,6 @@ export const defaultModelDir = join(
   'petbreed',
 );
 
-const SERVED_MODELS: ModelRecipe[] = Object.values(ENCODERS);
 /** What earlier releases put in the folder. Nothing else is removed: it may be the user's own. */
 const RETIRED_FILES = ['vit-small-int8.onnx', 'vit-base-int8.onnx', 'siglip2-base-int8.onnx'];
 
@@ -58,12 +57,11 @@ function explainDiskError(error: NodeJS.ErrnoException, modelDir: string): Error
 
 /** Only saves space, so a folder that is read-only is left as it is. */
 async function removeLeftovers(modelDir: string, ready: ModelRecipe[]) {
-  const retired = RETIRED_FILES.filter(
-    (name) => ![...SERVED_MODELS, ...ready].some(({ fileName }) => fileName === name),
-  );
-  const finished = [...retired, ...ready.map(({ fileName }) => fileName)];
+  const finished = [...RETIRED_FILES, ...ready.map(({ fileName }) => fileName)];
   const isLeftover = (name: string) =>
-    (PARTIAL_ENDING.test(name) ? finished : retired).includes(name.replace(PARTIAL_ENDING, ''));
+    (PARTIAL_ENDING.test(name) ? finished : RETIRED_FILES).includes(
+      name.replace(PARTIAL_ENDING, ''),
+    );
   const names = await readdir(modelDir).catch(() => []);
   await Promise.allSettled(names.filter(isLeftover).map((name) => rm(join(modelDir, name))));
 }
@@ -72,7 +70,7 @@ async function removeLeftovers(modelDir: string, ready: ModelRecipe[]) {
 export async function prepareModel(
   modelDir: string,
   onProgress: ReportProgress,
-  models = SERVED_MODELS,
+  models = [ENCODER],
 ): Promise<void> {
   try {
     for (const model of models) {

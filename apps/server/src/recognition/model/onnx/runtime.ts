@@ -18,9 +18,8 @@ export async function openModel(source: string | Uint8Array, threads?: number): 
     threads === undefined
       ? {}
       : { intraOpNumThreads: threads, extra: { session: { intra_op: { allow_spinning: '0' } } } };
-  const session = await (typeof source === 'string'
-    ? Session.create(source, options)
-    : Session.create(source, options));
+  // The runtime takes a path or bytes, but its typings have no overload for either at once.
+  const session = await Session.create(source as string, options);
 
   return async (inputs) => {
     const feeds = Object.entries(inputs).map(([name, { data, shape }]) => [

@@ -6,6 +6,7 @@ export const VIEW_SIDE = 224;
 export const VIEW_SHAPE = [VIEW_SIDE, VIEW_SIDE, 3];
 const PATCH_SIDE = 16;
 export const PATCH_GRID = VIEW_SIDE / PATCH_SIDE;
+export const PATCH_COUNT = PATCH_GRID * PATCH_GRID;
 
 export interface BlockWeights {
   attentionNorm: Affine;
@@ -45,23 +46,32 @@ export class Transformer {
     ]);
     const tiles = graph.reshape(centred, PATCH_GRID, PATCH_SIDE, PATCH_GRID, PATCH_SIDE, 3);
     const patches = graph.op('Transpose', [tiles], { perm: [0, 2, 4, 1, 3] });
-    return this.floatDense(graph.reshape(patches, 1, PATCH_GRID * PATCH_GRID, -1), projection);
+    return this.floatDense(graph.reshape(patches, 1, PATCH_COUNT, -1), projection);
   }
 
   block(tokens: string, weights: BlockWeights): string {
+    return this.mlp(this.selfAttention(tokens, weights).tokens, weights);
+  }
+
+  /** The first half of a block. `bias` is added to the attention's logits. */
+  selfAttention(tokens: string, weights: BlockWeights, bias?: string) {
     const { graph } = this;
     const projected = this.dense(
       this.norm(tokens, weights.attentionNorm),
       stack([weights.query, weights.key, weights.value]),
     );
-    const mixed = this.attention(
-      graph.opWithOutputs(3, 'Split', [projected], { axis: 2, num_outputs: 3 }),
-    );
-    return this.mlp(graph.op('Add', [tokens, this.dense(mixed, weights.attentionOutput)]), weights);
+    const [query = '', key = '', value = ''] = graph.opWithOutputs(3, 'Split', [projected], {
+      axis: 2,
+      num_outputs: 3,
+    });
+    const mixed = this.attention({ query, key, value }, bias);
+    const update = this.dense(mixed, weights.attentionOutput);
+    return { tokens: graph.op('Add', [tokens, update]), query, key };
   }
 
-  attention(queryKeyValue: string[]): string {
-    return this.graph.op('MultiHeadAttention', queryKeyValue, { num_heads: this.options.heads });
+  attention({ query, key, value }: Record<'query' | 'key' | 'value', string>, bias?: string) {
+    const inputs = [query, key, value, ...(bias ? ['', '', bias] : [])];
+    return this.graph.op('MultiHeadAttention', inputs, { num_heads: this.options.heads });
   }
 
   mlp(tokens: string, weights: Pick<BlockWeights, 'mlpNorm' | 'expand' | 'contract'>): string {

@@ -1,16 +1,16 @@
-import { readAffine } from '../onnx/affine';
-import { Graph } from '../onnx/graph';
-import type { Weights } from '../onnx/safetensors';
-import { Transformer, type Precision } from '../onnx/transformer';
+import { readAffine } from '@petbreed/server/recognition/model/onnx/affine';
+import { Graph } from '@petbreed/server/recognition/model/onnx/graph';
+import type { Weights } from '@petbreed/server/recognition/model/onnx/safetensors';
+import { Transformer } from '@petbreed/server/recognition/model/onnx/transformer';
 
 /** The stock ViT-B/16 ImageNet classifier: `pixels` to `probabilities`. */
-export function buildVitBase(weights: Weights, precision: Precision): Uint8Array {
+export function buildVitBase(weights: Weights): Uint8Array {
   const graph = new Graph();
   const layers = new Transformer(graph, {
     heads: 12,
     normEpsilon: 1e-12,
     geluApproximation: 'none',
-    precision,
+    precision: 'float32',
   });
   const read = (name: string) => readAffine(weights, name);
   const patches = layers.patchTokens(read('vit.embeddings.patch_embeddings.projection'));

@@ -6,8 +6,8 @@ import type { Recognition } from '@petbreed/server/recognition/pool';
 import { readSettings } from '@petbreed/server/settings';
 import { pino } from 'pino';
 import sharp from 'sharp';
-import { prepareBaseline } from './baseline-model';
-import { IMAGENET_BREEDS } from '@petbreed/server/recognition/imagenet-breeds';
+import { prepareBaseline } from './model';
+import { IMAGENET_BREEDS } from './imagenet-breeds';
 
 /** Low, so that a pet on a sofa is not lost to ImageNet's class for the sofa. */
 const MIN_PET_PROBABILITY = 0.05;
