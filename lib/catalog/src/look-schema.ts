@@ -129,18 +129,7 @@ const dogLookSchema = z.strictObject({
   ]),
   beard: z.enum(['short', 'round', 'square', 'long']).optional(),
   headHair: z
-    .enum([
-      'tousled',
-      'mop',
-      'fringe',
-      'forelock',
-      'parted',
-      'bow',
-      'pompom',
-      'dome',
-      'crest',
-      'tuft',
-    ])
+    .enum(['tousled', 'mop', 'fringe', 'forelock', 'parted', 'bow', 'pompom', 'crest', 'tuft'])
     .optional(),
   features: z
     .array(

@@ -41,10 +41,7 @@ const HEAD_HAIR = {
   tuft: '0 -18, 0 -32, 1 -47; 2 -18, 6 -32, 11 -42',
   crest: '0 -22, 1 -40, 6 -54; 0 -22, 14 -44, 32 -40; 0 -21, 26 -32, 44 4; 0 -19, 22 -18, 35 18',
 };
-const CLOUDS = {
-  pompom: '0 -60, 22 -55, 38 -39, 39 -19, 22 -12, 0 -10',
-  dome: '0 -58, 20 -51, 33 -30, 33 -12, 18 -10, 9 0, 8 14, 0 19',
-};
+const POMPOM = '0 -60, 22 -55, 38 -39, 39 -19, 22 -12, 0 -10';
 const FOUNTAIN = '0 -35, 1 -46, 2 -56; 0 -35, 7 -50, 17 -50; 1 -35, 11 -44, 21 -37';
 const CHEEK_HAIR = '23 3, 33 5, 41 15; 20 10, 31 20, 37 37; 16 18, 24 32, 27 48';
 const BROW = '5 -11, 5 -7, 5 -1; 6 -15, 12 -13, 16 -7; 7 -17, 19 -17, 28 -9';
@@ -94,10 +91,8 @@ export function drawHeadHair(dog: Dog, paintCoat: () => void): void {
   const { look, face, markings } = dog;
   const style = look.headHair;
   const colour = markings.headHair ?? dog.colour;
-  if (style === 'pompom' || style === 'dome') {
-    const coat = look.coat === 'curly' ? 'curly' : 'fluffy';
-    drawCloud(dog, whole(face.fit(CLOUDS[style])), coat, lighter(colour, 0.06));
-  } else if (style === 'crest' || style === 'tuft') drawPiece(dog, HEAD_HAIR[style], colour);
+  if (style === 'pompom') drawCloud(dog, whole(face.fit(POMPOM)), look.coat, lighter(colour, 0.06));
+  else if (style === 'crest' || style === 'tuft') drawPiece(dog, HEAD_HAIR[style], colour);
   else if (style && style !== 'mop') drawPiece(dog, HEAD_HAIR[style], colour, paintCoat);
   else if (style && look.coat !== 'curly') drawPiece(dog, HEAD_HAIR.tousled, colour, paintCoat);
 
