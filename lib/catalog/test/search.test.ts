@@ -52,6 +52,12 @@ describe('what comes first', () => {
     ['chiguagua', 'Chihuahua'],
     ['wimeraner', 'Weimaraner'],
     ['buldog ingles', 'Bulldog'],
+    // Spelt by ear.
+    ['bigle', 'Beagle'],
+    ['perro biguel', 'Beagle'],
+    ['shar pay', 'Chinese Shar-Pei'],
+    ['chau chau', 'Chow Chow'],
+    ['jaski siberiano', 'Siberian Husky'],
     // Spacing, and words to spare.
     ['mainecoon', 'Maine Coon'],
     ['rott weiler', 'Rottweiler'],
@@ -125,10 +131,19 @@ describe('the whole list', () => {
     expect(found('hound')).toEqual(expect.arrayContaining(['Basset Hound', 'Greyhound']));
   });
 
-  test.each(['xyz', '...', ' - ', 'qwerty', 'hamster', '犬', '🐈', '[a-z]*', '\\', '__proto__'])(
-    'for "%s" is empty',
-    (query) => expect(found(query)).toEqual([]),
-  );
+  test.each([
+    'xyz',
+    '...',
+    ' - ',
+    'qwerty',
+    'hamster',
+    'pig',
+    '犬',
+    '🐈',
+    '[a-z]*',
+    '\\',
+    '__proto__',
+  ])('for "%s" is empty', (query) => expect(found(query)).toEqual([]));
 
   test('for a dog among cats is empty', () => {
     expect(found('dachshund', 'cat')).toEqual([]);

@@ -9,6 +9,9 @@ import { isOptional, namesMix, namesSpecies, queryWords } from './words';
 /** No name is half as long, and correcting a word costs the square of its length. */
 const MAX_QUERY_LENGTH = 100;
 
+/** Anything shorter sounds like too many names: a pig is no Pug. */
+const SHORTEST_BY_EAR = 5;
+
 const wordsIn = (query: string) => (query.length > MAX_QUERY_LENGTH ? [] : queryWords(query));
 
 /** Ways to read a query, strictest first. The first that finds anything is used. */
@@ -20,6 +23,7 @@ function readingsOf(words: string[]): Reading[] {
     ...asSpelt(words),
     ...(core.length < words.length ? asSpelt(core) : []),
     ...[1, 2, 3].map((typos) => ({ words: core, typos })),
+    ...(core.join('').length >= SHORTEST_BY_EAR ? [{ words: core, byEar: true }] : []),
   ];
 }
 

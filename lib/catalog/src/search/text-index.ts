@@ -2,12 +2,15 @@ import MiniSearch, { type Query } from 'minisearch';
 import { LANGUAGES, type Language } from '../language';
 import { forms } from '../names';
 import type { Article, Catalogue } from '../schema';
+import { soundOf } from './sound';
 import { keywordsOf, nameTerms, namesSpecies, speciesTerms } from './words';
 
 export interface Reading {
   words: string[];
   /** How many letters of a word may be wrong. If given, even as 0, any term may be unfinished. */
   typos?: number;
+  /** Matches whole words by how they sound. */
+  byEar?: boolean;
 }
 
 /** The start of a word is enough to find a name, but a tag has to be typed in full. */
@@ -28,6 +31,8 @@ function misspelt(word: string, typos: number, fields: string[]): Query {
   return { queries: [word], fields, prefix: true, fuzzy, boostDocument };
 }
 
+const heardAs = (word: string): Query => ({ queries: [soundOf(word)], fields: ['sounds'] });
+
 function wordQuery(word: string, { names, tags }: Fields, typos?: number): Query {
   const whole: Query = { combineWith: 'OR', queries: forms(word), fields: [...names, ...tags] };
   if (typos !== undefined) {
@@ -41,7 +46,7 @@ function wordQuery(word: string, { names, tags }: Fields, typos?: number): Query
 /** Gives a function that finds the articles with every word: anywhere, or in one language's name. */
 export function createTextIndex(articles: readonly Article[], breedText: Catalogue['breedText']) {
   const index = new MiniSearch({
-    fields: [...ALL_FIELDS.names, ...ALL_FIELDS.tags],
+    fields: [...ALL_FIELDS.names, ...ALL_FIELDS.tags, 'sounds'],
     // The terms arrive ready, separated by spaces.
     tokenize: (text) => text.split(' '),
     processTerm: (term) => term,
@@ -50,10 +55,12 @@ export function createTextIndex(articles: readonly Article[], breedText: Catalog
   index.addAll(
     articles.map((article, id) => {
       const [en, es] = [breedText(article, 'en'), breedText(article, 'es')];
+      const [enTerms, esTerms] = [nameTerms(en.name), nameTerms(es.name)];
       return {
         id,
-        en: spaced(nameTerms(en.name)),
-        es: spaced(nameTerms(es.name)),
+        en: spaced(enTerms),
+        es: spaced(esTerms),
+        sounds: spaced([...enTerms, ...esTerms].map(soundOf)),
         aliases: spaced([...en.aliases, ...es.aliases].flatMap(nameTerms)),
         species: spaced(speciesTerms(article)),
         keywords: spaced(keywordsOf(article)),
@@ -61,11 +68,13 @@ export function createTextIndex(articles: readonly Article[], breedText: Catalog
     }),
   );
 
-  return ({ words, typos }: Reading, nameIn?: Language): Article[] => {
+  return ({ words, typos, byEar }: Reading, nameIn?: Language): Article[] => {
     const fields = nameIn ? { names: [nameIn], tags: ['species'] } : ALL_FIELDS;
     const everyWord: Query = {
       combineWith: 'AND',
-      queries: words.map((word) => wordQuery(word, fields, typos)),
+      queries: words.map((word) =>
+        byEar ? anyOf(wordQuery(word, fields), heardAs(word)) : wordQuery(word, fields, typos),
+      ),
     };
     // A name may be typed in pieces, as "rott weiler".
     const asOneWord: Query[] = words.length > 1 ? [wordQuery(words.join(''), fields)] : [];
