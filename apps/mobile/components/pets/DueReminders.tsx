@@ -3,20 +3,20 @@ import { useEffect } from 'react';
 
 import { DueReminderRow } from '@/components/reminders/DueReminderRow';
 import { ReminderSheet } from '@/components/reminders/ReminderSheet';
-import { useNow } from '@/hooks/care/useNow';
 import { useSheet } from '@/hooks/layout/useSheet';
 import { alertId } from '@/lib/rules/alerts';
-import { dueWithin, type PetReminder } from '@/lib/rules/reminders';
+import type { PetReminder } from '@/lib/rules/reminders';
 import type { Pet } from '@/lib/storedFormat';
-import { all, useAppStore } from '@/store/appStore';
+import { all } from '@/store/appStore';
 
-/** More would push the pet itself off the screen. Today lists them all. */
-const MAX_ROWS = 3;
+interface DueRemindersProps {
+  pet: Pet;
+  due: PetReminder[];
+  now: number;
+}
 
-/** The pet's reminders that are due by tonight. A tapped notification opens its own at once. */
-export function DueReminders({ pet }: { pet: Pet }) {
-  const now = useNow();
-  const reminders = useAppStore((state) => state.reminders);
+/** Rows that lead to Done and Snooze. A tapped notification opens its own at once. */
+export function DueReminders({ pet, due, now }: DueRemindersProps) {
   const sheet = useSheet<PetReminder>();
   const { open } = sheet;
   const tapped = useLocalSearchParams<{ alert?: string }>().alert;
@@ -30,11 +30,9 @@ export function DueReminders({ pet }: { pet: Pet }) {
 
   return (
     <>
-      {dueWithin(0, reminders, [pet], now)
-        .slice(0, MAX_ROWS)
-        .map((due) => (
-          <DueReminderRow key={due.reminder.id} {...due} now={now} onOpen={open} />
-        ))}
+      {due.map((one) => (
+        <DueReminderRow key={one.reminder.id} {...one} now={now} onOpen={open} />
+      ))}
       <ReminderSheet sheet={sheet} now={now} onProfile />
     </>
   );

@@ -4,18 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { Card, Divider } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { dotted, useCareText } from '@/hooks/care/useCareText';
-import { useNow } from '@/hooks/care/useNow';
-import { useMoments, useReminders } from '@/hooks/care/usePetRecords';
+import { useMoments } from '@/hooks/care/usePetRecords';
 import { petRoutes } from '@/lib/petRoutes';
-import type { HealthEntry } from '@/lib/storedFormat';
+import type { HealthEntry, Reminder } from '@/lib/storedFormat';
 import { isOverdue } from '@/lib/rules/reminders';
 
+interface PetSectionsProps {
+  petId: string;
+  lastEntry?: HealthEntry;
+  /** The soonest that has no row of its own on the profile. */
+  nextReminder?: Reminder;
+  anyDue: boolean;
+  now: number;
+}
+
 /** The ways into Health Log, Reminders and Growth, each with its latest news. */
-export function PetSections({ petId, lastEntry }: { petId: string; lastEntry?: HealthEntry }) {
+export function PetSections(props: PetSectionsProps) {
+  const { petId, lastEntry, nextReminder: next, anyDue, now } = props;
   const { t } = useTranslation();
   const text = useCareText();
-  const now = useNow();
-  const next = useReminders(petId).find(({ enabled }) => enabled);
   const moments = useMoments(petId).length;
 
   return (
@@ -34,7 +41,11 @@ export function PetSections({ petId, lastEntry }: { petId: string; lastEntry?: H
       <Row
         icon="alarm-outline"
         title={t('reminders.title')}
-        subtitle={next ? `${text.title(next)}\n${text.due(next, now)}` : t('reminders.noneOn')}
+        subtitle={
+          next
+            ? `${text.title(next)}\n${text.due(next, now)}`
+            : t(anyDue ? 'reminders.noOthersOn' : 'reminders.noneOn')
+        }
         subtitleColor={next && isOverdue(next, now) ? 'danger' : 'quiet'}
         onPress={() => router.navigate(petRoutes.reminders(petId))}
       />

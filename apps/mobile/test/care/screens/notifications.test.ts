@@ -1,6 +1,6 @@
 import { install, launch, press, returnToApp, systemNotifications as system, wait } from './phone';
 
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
 import { storeRecords } from '../../support/device';
@@ -96,6 +96,20 @@ describe('a tapped notification', () => {
       { title: 'Half a tablet', notificationId: tomorrow },
     ]);
   });
+});
+
+test.each([
+  [1, 'Nothing else scheduled'],
+  [4, /Tablet 3/],
+])('a profile with %i overdue reminders names each once', async (count, underReminders) => {
+  const overdue = Array.from({ length: count }, (_, n) =>
+    aReminder({ id: `${n}`, title: `Tablet ${n}`, dueAt: at('2027-03-09 08:00') + n }),
+  );
+  await install({ pets, reminders: overdue });
+  await launch('/pet/rex');
+  expect(screen.getAllByText(/Tablet/)).toHaveLength(count);
+  const row = screen.getByRole('button', { name: /Reminders/ });
+  expect(within(row).getByText(underReminders)).toBeOnTheScreen();
 });
 
 test('a reminder that was done and is given a new date is switched on again', async () => {
