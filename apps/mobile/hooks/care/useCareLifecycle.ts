@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { withNoSheetOpen } from '@/hooks/layout/useSheet';
 import { useOnForeground } from '@/hooks/useOnForeground';
 import { i18n } from '@/lib/i18n';
 import { petRoutes } from '@/lib/petRoutes';
@@ -30,6 +31,6 @@ export function useCareLifecycle() {
     void resumeDraft().then((form) => form && router.push(form));
     const { unreadable: count } = useAppStore.getState();
     if (count > 0) showToast(i18n.t('settings.unreadable.title', { count }), { tone: 'error' });
-    return onNotificationTap(openPet);
+    return onNotificationTap((petId, alert) => withNoSheetOpen(() => openPet(petId, alert)));
   }, []);
 }

@@ -1,4 +1,10 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+
+let dismissOpenSheet: ((then: () => void) => void) | undefined;
+
+/** For navigation from outside the app. An open sheet would cover the new screen and block its own. */
+export const withNoSheetOpen = (then: () => void) =>
+  dismissOpenSheet ? dismissOpenSheet(then) : then();
 
 /** A sheet's state. `subject` is what it was opened for, and stays while the sheet slides away. */
 export function useSheet<Subject = void>(onDismissed?: () => void) {
@@ -26,6 +32,18 @@ export function useSheet<Subject = void>(onDismissed?: () => void) {
     next.current = then;
     setState({ ...state, visible: false });
   }
+
+  const dismiss = useEffectEvent((then: () => void) =>
+    close(() => {
+      onDismissed?.();
+      then();
+    }),
+  );
+  useEffect(() => {
+    if (!state.visible) return;
+    dismissOpenSheet = (then) => dismiss(then);
+    return () => (dismissOpenSheet = undefined);
+  }, [state.visible]);
 
   const props = { visible: state.visible, onClose: () => close(onDismissed), onClosed };
   return { subject: state.subject, open, close, props };

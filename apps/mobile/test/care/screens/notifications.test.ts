@@ -84,6 +84,26 @@ describe('a tapped notification', () => {
     expect(screen.queryByRole('button', { name: 'Done' })).toBeNull();
   });
 
+  test.each([
+    ['/settings', 'Delete all data', 'Delete all data?', '/settings'],
+    ['/', /Bath/, 'Bath', '/'],
+    ['/pet/rex/entry', 'Save', 'Saved. Schedule the next one?', '/'],
+  ])('dismisses a sheet that is open on %s', async (path, opener, title, behind) => {
+    await install({ pets, reminders: [other, daily] });
+    await launch(path);
+    await press(opener);
+    const sheet = () => screen.queryByRole('heading', { name: title, includeHiddenElements: true });
+    expect(sheet()).not.toBeNull();
+    await tap();
+    await wait(1000);
+    expect(sheet()).toBeNull();
+    expect(screen).toHavePathname('/pet/rex');
+    await press('Snooze 1 day');
+    expect([...system.scheduled.keys()]).toEqual([tomorrow]);
+    await press('Back');
+    expect(screen).toHavePathname(behind);
+  });
+
   test('answered on top of its own editor is not taken back by Save', async () => {
     await install({ pets, reminders: [daily] });
     await launch('/pet/rex/reminder?recordId=reminder');
