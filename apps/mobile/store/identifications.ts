@@ -4,7 +4,7 @@ import type { Identification } from '@/lib/storedFormat';
 
 import { bestEffort, find, inTurn, put, remove } from './appStore';
 import { settlePendingPhoto } from './pendingPhoto';
-import { droppingPhoto } from './photos';
+import { deletePhotos, droppingPhoto } from './photos';
 import { dropUnsaved, findUnsaved, keepUnsaved } from './unsavedResults';
 
 /** A result, whether or not it is in History. */
@@ -34,6 +34,13 @@ export const removeIdentification = (id: string) =>
       dropUnsaved(id);
       throw error;
     }
+  });
+
+/** For when storage is too full even to remove a record: its photo goes first, so there is no Undo. */
+export const deleteIdentificationForRoom = (id: string) =>
+  inTurn(async () => {
+    await deletePhotos([find('identifications', id)?.photoUri]);
+    await remove('identifications', [id]);
   });
 
 /** Changes a result where it is, in History or out of it. */

@@ -3,9 +3,13 @@ import { useCallback, useMemo } from 'react';
 
 import { i18n } from '@/lib/i18n';
 import type { Identification } from '@/lib/storedFormat';
-import { hideToast, showSaveFailure, showToast } from '@/lib/toast';
-import { useAppStore } from '@/store/appStore';
-import { removeIdentification, saveIdentification } from '@/store/identifications';
+import { hideToast, showSaveFailure, showToast, type ToastOptions } from '@/lib/toast';
+import { ifStorageFull, useAppStore } from '@/store/appStore';
+import {
+  deleteIdentificationForRoom,
+  removeIdentification,
+  saveIdentification,
+} from '@/store/identifications';
 import { forgetUnsaved } from '@/store/unsavedResults';
 
 /** Past results, newest first. */
@@ -19,21 +23,30 @@ export function useHistory(): Identification[] {
 /** Every row that the Undo on screen would bring back. */
 let undoable: Identification[] = [];
 
-/** Deletes a record, and adds it to the Undo that is on offer. False if it failed. */
-export async function deleteWithUndo(
-  record: Identification,
-  stillOnHistory: () => boolean,
-): Promise<boolean> {
+/** Deletes a record, with an Undo unless storage is full. False if it failed. */
+export async function deleteWithUndo(record: Identification, stillOnHistory: () => boolean) {
+  const position = () => (stillOnHistory() ? 'bottom' : 'top');
+  const deleteForRoom = async () => {
+    await deleteIdentificationForRoom(record.id);
+    showToast(i18n.t('history.deleted', { count: 1 }), { position: position() });
+  };
   try {
-    await removeIdentification(record.id);
+    await removeIdentification(record.id).then(
+      () => offerUndo(record, position()),
+      ifStorageFull(deleteForRoom),
+    );
+    return true;
   } catch {
     showSaveFailure();
     return false;
   }
+}
+
+function offerUndo(record: Identification, position: ToastOptions['position']) {
   const rows = [...undoable, record];
   undoable = rows;
   showToast(i18n.t('history.deleted', { count: rows.length }), {
-    position: stillOnHistory() ? 'bottom' : 'top',
+    position,
     action: {
       label: i18n.t('common.undo'),
       onPress: () => void Promise.all(rows.map(saveIdentification)).catch(showSaveFailure),
@@ -45,5 +58,4 @@ export async function deleteWithUndo(
       for (const { id } of rows) void forgetUnsaved(id);
     },
   });
-  return true;
 }

@@ -1,4 +1,6 @@
+import { deleteWithUndo } from '@/hooks/identify/useHistory';
 import { noRecords } from '@/lib/storedFormat';
+import { showToast } from '@/lib/toast';
 import { useAppStore } from '@/store/appStore';
 import { saveEntry } from '@/store/entries';
 import { eraseAllData } from '@/store/eraseAll';
@@ -76,6 +78,16 @@ describe.each([
     await device.launch();
     expect(storeRecords().moments).toEqual([]);
     expect(await device.photos.list()).toEqual(['rex.jpg', 'tom.jpg', 'result.jpg']);
+  });
+
+  test('a History row is deleted', async () => {
+    const device = await launchFull();
+    expect(await deleteWithUndo(HOUSEHOLD.identifications[0], () => true)).toBe(true);
+    showToast('Ends any Undo');
+    await settled();
+    expect(await device.photos.list()).not.toContain('result.jpg');
+    await device.launch();
+    expect(storeRecords().identifications).toEqual([]);
   });
 
   test('all data is deleted', async () => {
