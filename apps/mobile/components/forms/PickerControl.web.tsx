@@ -8,8 +8,8 @@ import { themedStyles } from '@/hooks/layout/useTheme';
 import type { PickerControlProps } from './controls';
 import { useFieldStyles } from './Field';
 
-/** React Native's types do not know this CSS property, which hides the browser's own arrow. */
-const NO_ARROW = { appearance: 'none' } as TextStyle;
+/** CSS that React Native's types do not know: no arrow of the browser's, and no word cut in half. */
+const BROWSER_STYLE = { appearance: 'none', textOverflow: 'ellipsis' } as TextStyle;
 
 export function PickerControl<Value extends string>(props: PickerControlProps<Value>) {
   const { label, options, value, onChange } = props;
@@ -20,7 +20,7 @@ export function PickerControl<Value extends string>(props: PickerControlProps<Va
         aria-label={label}
         selectedValue={value}
         onValueChange={(chosen) => onChange(chosen)}
-        style={[useFieldStyles().box, useTextStyle('input'), styles.select, NO_ARROW]}
+        style={[useFieldStyles().box, useTextStyle('input'), styles.select, BROWSER_STYLE]}
       >
         {options.map((option) => (
           <Picker.Item key={option.value} {...option} />

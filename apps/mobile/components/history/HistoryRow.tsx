@@ -63,7 +63,6 @@ export const HistoryRow = memo(function HistoryRow({ record }: { record: Identif
           title={text.title(record)}
           subtitle={summary ? `${summary}\n${date}` : date}
           leading={<Thumbnail of={{ photoUri: record.photoUri }} size={largeText ? 40 : 56} />}
-          trailing={largeText ? false : undefined}
           accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
           onAccessibilityAction={({ nativeEvent }) =>
             nativeEvent.actionName === 'delete' && remove()

@@ -26,7 +26,7 @@ interface AssignSheetProps {
   onCreatePet: () => void;
 }
 
-interface Progress {
+interface Selection {
   breedId?: string | null;
   petId?: string;
   /** The pet as it was before the change, so that its old breed stays put while the sheet closes. */
@@ -38,11 +38,11 @@ interface Progress {
 export function AssignSheet({ sheet, record, species, pets, onCreatePet }: AssignSheetProps) {
   const { t } = useTranslation();
   const petText = useCareText();
-  const [progress, setProgress] = useState<Progress>({});
-  const update = (change: Progress) => setProgress((before) => ({ ...before, ...change }));
+  const [selection, setSelection] = useState<Selection>({});
+  const update = (change: Selection) => setSelection((before) => ({ ...before, ...change }));
 
-  const { breedId = suggestedBreedId(verdictOf(record)), confirming, failed } = progress;
-  const petId = progress.petId ?? record.petId;
+  const { breedId = suggestedBreedId(verdictOf(record)), confirming, failed } = selection;
+  const petId = selection.petId ?? record.petId;
   const pet = pets.length === 1 ? pets[0] : pets.find(({ id }) => id === petId);
   const newBreed = (of: Pet) => petText.breed({ ...of, breedId });
 
@@ -57,14 +57,32 @@ export function AssignSheet({ sheet, record, species, pets, onCreatePet }: Assig
 
   // A pet that already has this breed leaves nothing to confirm.
   const proceed = (to: Pet) => (to.breedId === breedId ? assign(to) : update({ confirming: to }));
-  const failure = failed && <Notice tone="danger" message={t('common.saveFailed')} />;
+
+  const footer = (
+    <>
+      {failed && <Notice tone="danger" message={t('common.saveFailed')} />}
+      {confirming ? (
+        <>
+          <Button label={t('result.assign.confirm')} onPress={() => assign(confirming)} />
+          <Button label={t('common.cancel')} variant="plain" onPress={sheet.props.onClose} />
+        </>
+      ) : (
+        <Button
+          label={t('result.assign.next')}
+          disabled={!pet}
+          onPress={() => pet && proceed(pet)}
+        />
+      )}
+    </>
+  );
 
   return (
     <Sheet
       {...sheet.props}
       title={t(confirming ? 'result.assign.question' : 'result.assign.action')}
+      footer={pets.length > 0 && footer}
       onClosed={() => {
-        setProgress({});
+        setSelection({});
         sheet.props.onClosed();
       }}
     >
@@ -83,12 +101,6 @@ export function AssignSheet({ sheet, record, species, pets, onCreatePet }: Assig
             onChoose={(id) => update({ breedId: id })}
           />
           <PetChoices pets={pets} chosenId={pet?.id} onChoose={(id) => update({ petId: id })} />
-          {failure}
-          <Button
-            label={t('result.assign.next')}
-            disabled={!pet}
-            onPress={() => pet && proceed(pet)}
-          />
         </>
       )}
       {confirming && (
@@ -98,9 +110,6 @@ export function AssignSheet({ sheet, record, species, pets, onCreatePet }: Assig
             <FactRow label={t('result.assign.newBreed')} value={newBreed(confirming)} />
           </Card>
           <AppText color="quiet">{t('result.assign.effect')}</AppText>
-          {failure}
-          <Button label={t('result.assign.confirm')} onPress={() => assign(confirming)} />
-          <Button label={t('common.cancel')} variant="plain" onPress={sheet.props.onClose} />
         </>
       )}
     </Sheet>

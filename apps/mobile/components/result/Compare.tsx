@@ -32,10 +32,14 @@ export function Compare({ breeds }: { breeds: Breed[] }) {
         title={t('result.compare.open')}
         onPress={() => sheet.open()}
       />
-      <Sheet {...sheet.props} title={t('result.compare.title')}>
+      <Sheet
+        {...sheet.props}
+        title={t('result.compare.title')}
+        footer={
+          pairs.length > 1 && <PairChoices pairs={pairs} chosen={chosen} onChoose={setChosen} />
+        }
+      >
         <Comparison pair={pair} />
-        {/* Last, since a sheet grows upwards: the choices stay under the thumb. */}
-        {pairs.length > 1 && <PairChoices pairs={pairs} chosen={chosen} onChoose={setChosen} />}
       </Sheet>
     </>
   );

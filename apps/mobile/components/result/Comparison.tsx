@@ -9,7 +9,7 @@ import { themedStyles } from '@/hooks/layout/useTheme';
 import { useBreedText } from '@/hooks/useBreedText';
 import { differencesOf, type Difference, type Pair } from '@/lib/rules/differences';
 
-/** More would add little, and push the choice of pair off the screen. */
+/** More would add little. */
 const MOST_SHOWN = 5;
 
 /** Two breeds side by side, so that someone who can see the animal can judge. */

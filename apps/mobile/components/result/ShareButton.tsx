@@ -34,17 +34,18 @@ export function ShareButton(props: SharePictureProps) {
     sheet.open();
   }
 
+  const footer = (
+    <>
+      {status === 'failed' && <Notice tone="danger" message={t('result.share.failed')} />}
+      <Button label={t(`result.share.${SHARE_ACTION}`)} busy={status === 'busy'} onPress={share} />
+    </>
+  );
+
   return (
     <>
       <IconButton icon="share-outline" label={t('result.share.open')} onPress={open} />
-      <Sheet {...sheet.props} title={t('result.share.title')}>
+      <Sheet {...sheet.props} title={t('result.share.title')} footer={footer}>
         <SharePicture ref={picture} {...props} />
-        {status === 'failed' && <Notice tone="danger" message={t('result.share.failed')} />}
-        <Button
-          label={t(`result.share.${SHARE_ACTION}`)}
-          busy={status === 'busy'}
-          onPress={share}
-        />
       </Sheet>
     </>
   );

@@ -16,7 +16,7 @@ export interface RowProps extends Omit<TouchableProps, 'children'> {
   icon?: IconName;
   /** In place of the icon tile: a thumbnail, say. */
   leading?: ReactNode;
-  /** In place of the chevron. */
+  /** In place of the chevron. Like the icon, that gives its room to large text. */
   trailing?: ReactNode;
 }
 
@@ -45,7 +45,7 @@ export function Row(props: RowProps) {
           </AppText>
         )}
       </View>
-      {trailing ?? (touch.onPress && <Icon name="chevron-forward" size={18} />)}
+      {trailing ?? (touch.onPress && !largeText && <Icon name="chevron-forward" size={18} />)}
     </>
   );
 

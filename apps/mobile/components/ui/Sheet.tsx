@@ -23,19 +23,22 @@ export interface SheetProps {
   onClose: () => void;
   /** It has gone. Open another sheet, a picker or a toast from here: iOS allows none sooner. */
   onClosed?: () => void;
+  /** Stays in view below the children, however long they are. */
+  footer?: ReactNode;
   children?: ReactNode;
 }
 
 const SLIDE_MS = 220;
 
 /** The only user of react-native-modal. */
-export function Sheet({ visible, title, onClose, onClosed, children }: SheetProps) {
+export function Sheet({ visible, title, onClose, onClosed, footer, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { space } = useTheme();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const drag = useDragToClose(visible, onClose);
+  const aboveHomeBar = { paddingBottom: insets.bottom + space.lg };
   // The library reads 0 as "use the default".
   const duration = useReducedMotion() ? 1 : SLIDE_MS;
 
@@ -89,11 +92,14 @@ export function Sheet({ visible, title, onClose, onClosed, children }: SheetProp
             </GestureDetector>
             <ScrollView
               key={title}
+              // Above a footer there may be no control for a keyboard to scroll by.
+              tabIndex={footer ? 0 : undefined}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
+              contentContainerStyle={[styles.content, !footer && aboveHomeBar]}
             >
               {children}
             </ScrollView>
+            {footer && <View style={[styles.footer, aboveHomeBar]}>{footer}</View>}
           </KeyboardAvoidingView>
         </Animated.View>
       </GestureHandlerRootView>
@@ -126,5 +132,6 @@ const useStyles = themedStyles(({ colors, radius, space, size }) => ({
   },
   heading: { flexDirection: 'row', gap: space.md },
   title: { flex: 1, alignSelf: 'center' },
+  footer: { paddingHorizontal: space.lg, paddingTop: space.md, gap: space.md },
   content: { paddingHorizontal: space.lg, paddingTop: space.xs, gap: space.md },
 }));
