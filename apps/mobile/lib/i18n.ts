@@ -3,6 +3,7 @@ import '@formatjs/intl-pluralrules/polyfill.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
 import '@formatjs/intl-pluralrules/locale-data/es.js';
 
+import { LANGUAGES, type Language } from '@petbreed/catalog';
 import { getLocales, type Locale } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
@@ -15,9 +16,6 @@ declare module 'i18next' {
     resources: { translation: typeof en };
   }
 }
-
-export const LANGUAGES = ['en', 'es'] as const;
-type Language = (typeof LANGUAGES)[number];
 
 /** The chosen language if we have it, else the first of the phone's that we have, else English. */
 export function resolveLanguage(locales: readonly Locale[], chosen?: string): Language {

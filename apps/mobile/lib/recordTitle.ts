@@ -1,4 +1,6 @@
-import { i18n, LANGUAGES } from './i18n';
+import { LANGUAGES } from '@petbreed/catalog';
+
+import { i18n } from './i18n';
 import type { HealthEntry } from './storedFormat';
 
 /** A title that is just its type's name, in any language, reads in the current one. */

@@ -1,5 +1,6 @@
 import { getBreed } from '@petbreed/catalog';
 
+import type { Answer } from '@/lib/rules/verdict';
 import type { Identification } from '@/lib/storedFormat';
 
 import { bestEffort, find, inTurn, put, remove } from './appStore';
@@ -51,12 +52,10 @@ async function change(id: string, changes: Partial<Identification>) {
   else if (unsaved) keepUnsaved({ ...unsaved, ...changes });
 }
 
-export type Answer = Pick<Identification, 'photoUri' | 'species' | 'candidates'>;
-
 /** The new answer may be about another animal, so it is linked to no pet. */
-export const replaceAnswer = (id: string, answer: Answer) =>
+export const replaceAnswer = (id: string, answer: Answer, photoUri: string) =>
   inTurn(() =>
-    droppingPhoto(findResult(id)?.photoUri, () => change(id, { ...answer, petId: null })),
+    droppingPhoto(findResult(id)?.photoUri, () => change(id, { ...answer, photoUri, petId: null })),
   );
 
 export async function linkIdentification(id: string | undefined, petId: string) {

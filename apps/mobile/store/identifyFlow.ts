@@ -7,11 +7,12 @@ import { RecognitionError } from '@/lib/recognizer/types';
 import { shortlist } from '@/lib/rules/candidates';
 import { UPLOAD_EDGE } from '@/lib/rules/photoSize';
 import type { Region } from '@/lib/rules/region';
+import type { Answer } from '@/lib/rules/verdict';
 import type { Identification } from '@/lib/storedFormat';
 import { showSaveFailure } from '@/lib/toast';
 
 import { bestEffort } from './appStore';
-import { findResult, replaceAnswer, saveIdentification, type Answer } from './identifications';
+import { findResult, replaceAnswer, saveIdentification } from './identifications';
 import { discardOriginal, keepOriginal, originalOf } from './originalPhoto';
 import { discardPendingPhoto, keepPendingPhoto } from './pendingPhoto';
 import { borrowPhoto, holdPhoto, photoUriOf } from './photos';
@@ -52,13 +53,19 @@ async function recognize(photo: string, controller: AbortController): Promise<An
     // Whatever else a request throws, it did not get through.
     throw error instanceof RecognitionError ? error : new RecognitionError('offline');
   });
-  return { photoUri: photo, species: reply.species, candidates: shortlist(reply) };
+  return { species: reply.species, candidates: shortlist(reply) };
 }
 
 /** Sends the pending photo, and saves the answer. One that cannot be saved is still shown. */
 export async function identifyPhoto(photo: string, controller: AbortController) {
   const answer = await recognize(photo, controller);
-  const record: Identification = { ...answer, id: newId(), createdAt: Date.now(), petId: null };
+  const record: Identification = {
+    ...answer,
+    id: newId(),
+    photoUri: photo,
+    createdAt: Date.now(),
+    petId: null,
+  };
   keepUnsaved(record);
   if (record.species === 'none') await bestEffort(discardPendingPhoto());
   const saveFailed = await saveIdentification(record).then(
@@ -93,10 +100,12 @@ export async function identifyRegion(
     const before = findResult(id);
     if (!before || answer.species === 'none') return answer;
 
-    await replaceAnswer(id, answer);
+    await replaceAnswer(id, answer, crop.name);
     // Otherwise "Save to history" stays as the user left it.
     if (before.species === 'none')
-      await saveIdentification({ ...before, ...answer }).catch(showSaveFailure);
+      await saveIdentification({ ...before, ...answer, photoUri: crop.name }).catch(
+        showSaveFailure,
+      );
     return answer;
   } finally {
     crop.release();

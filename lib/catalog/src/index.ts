@@ -6,6 +6,7 @@ import { createBreedIndex } from './breed-index';
 import type { Breed } from './schema';
 import { spanish } from './spanish';
 
+export { LANGUAGES, type Language } from './language';
 export * from './look';
 export { mixedBreed } from './mixed-breed';
 export { nameKey } from './names';

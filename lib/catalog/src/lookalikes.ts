@@ -8,7 +8,7 @@ const CAPITALISED = /^(?=[A-Z]).*[A-Z]\S*$/;
 const LONGEST_NAME_WORDS = 6;
 
 /** A stretch of an article's `traits`, with the other breed that it names, if it names one. */
-export interface Passage {
+interface Passage {
   text: string;
   breed?: Breed;
 }

@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Bullet } from '@/components/ui/Bullet';
 import { Card } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/Row';
-import { PillTags } from '@/components/ui/Tag';
+import { Tags } from '@/components/ui/Tags';
 import { useBreedFacts } from '@/hooks/identify/useBreedFacts';
 import { useBreedText } from '@/hooks/useBreedText';
 
@@ -31,7 +31,7 @@ export function BreedArticle({ article }: { article: Article }) {
       <Card icon="heart-outline" title={t('breed.temperament')}>
         {isBreed(article) ? (
           <>
-            <PillTags labels={temperament} />
+            <Tags labels={temperament} />
             <AppText color="quiet">{t('breed.individualsDiffer')}</AppText>
           </>
         ) : (

@@ -7,11 +7,11 @@ import { Keyboard, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { goBack } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useSheet } from '@/hooks/layout/useSheet';
 import { themedStyles } from '@/hooks/layout/useTheme';
+import { goBack } from '@/lib/navigation';
 
 import { SaveGate } from './saveGate';
 import { useBrowserLeaveGuard } from './useBrowserLeaveGuard';

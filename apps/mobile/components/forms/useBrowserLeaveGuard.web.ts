@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
-import { goBack } from '@/components/ui/IconButton';
+import { goBack } from '@/lib/navigation';
 
 const askFirst = (event: Event) => event.preventDefault();
 

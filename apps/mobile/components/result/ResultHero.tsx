@@ -36,14 +36,14 @@ export function ResultHero({ verdict, photoUri, frame }: ResultHeroProps) {
         style={{ height: frame.height }}
       />
       <View role="status" testID="verdict" style={styles.verdict}>
-        {isSure(verdict) ? <Answer verdict={verdict} /> : <Doubt verdict={verdict} />}
+        {isSure(verdict) ? <Sure verdict={verdict} /> : <Doubt verdict={verdict} />}
       </View>
     </View>
   );
 }
 
 /** The percentage never stands without its meaning, so a screenshot cannot pass for a DNA test. */
-function Answer({ verdict }: { verdict: SureVerdict }) {
+function Sure({ verdict }: { verdict: SureVerdict }) {
   const styles = useStyles();
   const text = useResultText();
   const { largeText } = useRoom();

@@ -1,9 +1,9 @@
+import { LANGUAGES } from '@petbreed/catalog';
 import { useTranslation } from 'react-i18next';
 
 import { optionsOf } from '@/components/forms/controls';
 import { Card } from '@/components/ui/Card';
 import { Segmented } from '@/components/ui/Segmented';
-import { LANGUAGES } from '@/lib/i18n';
 import { UNITS, type Settings } from '@/lib/storedFormat';
 import { showSaveFailure } from '@/lib/toast';
 import { updateSettings, useSettings } from '@/store/settings';

@@ -71,7 +71,7 @@ function Cat({ ink, fur, shade }: Paints) {
   );
 }
 
-function Pair(paints: Paints) {
+function DogAndCat(paints: Paints) {
   return (
     <>
       <G transform="translate(-4 0)">
@@ -144,7 +144,7 @@ function Photos(paints: Paints) {
 const DRAWINGS = {
   dog: Dog,
   cat: Cat,
-  pair: Pair,
+  pair: DogAndCat,
   paw: Paw,
   search: Search,
   calendar: Calendar,

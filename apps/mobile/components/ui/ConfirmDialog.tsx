@@ -4,8 +4,8 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Sheet, type SheetProps } from './Sheet';
 
-interface ConfirmDialogProps extends SheetProps {
-  message?: string;
+interface ConfirmDialogProps extends Omit<SheetProps, 'footer'> {
+  message: string;
   confirmLabel: string;
   cancelLabel?: string;
   onConfirm: () => void;
@@ -28,7 +28,7 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
   const { t } = useTranslation();
   return (
     <Sheet {...sheet}>
-      {message && <AppText color="quiet">{message}</AppText>}
+      <AppText color="quiet">{message}</AppText>
       {children}
       <Button
         label={confirmLabel}

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { themedStyles } from '@/hooks/layout/useTheme';
+import { goBack } from '@/lib/navigation';
 
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -25,12 +25,6 @@ export function IconButton({ icon, label, onPress, primary }: IconButtonProps) {
       <Icon name={icon} size={22} color={primary ? 'onAccent' : 'text'} />
     </Touchable>
   );
-}
-
-/** A screen opened by a link or a notification has nothing behind it. */
-export function goBack() {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
 }
 
 export function BackButton() {

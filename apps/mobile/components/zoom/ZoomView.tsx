@@ -23,7 +23,9 @@ export function ZoomView({ result }: { result: FreshResult }) {
   return (
     <Screen back title={t(largeText ? 'identify.zoom.short' : 'identify.zoom.open')}>
       <WithNotice
-        notice={error ? <FailureNotice error={error} /> : <Guidance foundNothing={foundNothing} />}
+        notice={
+          error ? <FailureNotice error={error} /> : <FramingHint foundNothing={foundNothing} />
+        }
       >
         <FramedPhoto photo={result.photo} {...frame} />
         {progress ? (
@@ -50,7 +52,7 @@ export function ZoomView({ result }: { result: FreshResult }) {
   );
 }
 
-function Guidance({ foundNothing }: { foundNothing: boolean }) {
+function FramingHint({ foundNothing }: { foundNothing: boolean }) {
   const { t } = useTranslation();
   if (!foundNothing) return <Notice icon="crop-outline" message={t('identify.zoom.hint')} />;
   return (

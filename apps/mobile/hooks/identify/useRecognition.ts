@@ -2,8 +2,8 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import * as Haptics from 'expo-haptics';
 import { useEffect, useState } from 'react';
 
+import type { Answer } from '@/lib/rules/verdict';
 import { pauseTaps } from '@/lib/taps';
-import type { Answer } from '@/store/identifications';
 
 const SLOW_AFTER_MS = 8000;
 const mutationKey = ['identify'];

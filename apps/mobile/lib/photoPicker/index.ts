@@ -69,7 +69,7 @@ export async function recoverPhoto(): Promise<string | undefined> {
   return uri;
 }
 
-export class UnreadablePhotoError extends Error {}
+class UnreadablePhotoError extends Error {}
 
 export const problemOf = (error: unknown): PhotoProblem =>
   error instanceof UnreadablePhotoError ? 'unreadable' : 'notKept';

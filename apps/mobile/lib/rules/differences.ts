@@ -69,7 +69,7 @@ type Figure = keyof typeof DOUBLING;
 type LookAspect = keyof typeof LOOK_SCALES;
 
 /** A look and its value, such as `ears.drop`. */
-export type Trait = {
+type Trait = {
   [Aspect in LookAspect]: `${Aspect}.${keyof (typeof LOOK_SCALES)[Aspect] & string}`;
 }[LookAspect];
 

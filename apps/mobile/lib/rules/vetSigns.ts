@@ -19,7 +19,7 @@ export type Urgency = keyof typeof SIGNS;
 type Groups = (typeof SIGNS)['now'] & (typeof SIGNS)['today'];
 type SignId = Groups[keyof Groups][number];
 
-const ONLY: Partial<Record<SignId, 'cat'>> = {
+const SPECIES_OF: Partial<Record<SignId, 'cat'>> = {
   openMouth: 'cat',
   lilies: 'cat',
   fleaProduct: 'cat',
@@ -31,7 +31,7 @@ export function vetSigns(urgency: Urgency, species?: Species) {
   return groups.map(([group, ids]) => ({
     group,
     signs: ids
-      .map((id) => ({ id, only: ONLY[id] }))
+      .map((id) => ({ id, only: SPECIES_OF[id] }))
       .filter(({ only }) => !only || !species || only === species),
   }));
 }

@@ -9,7 +9,7 @@ import { isDate, optionalText, problem, requiredText } from './fields';
 export const earliestBirthday = (today: string) => addMonths(today, -12 * MAX_AGE_YEARS);
 
 /** The breed's id if it is one of this species, and otherwise "", which is Mixed/Unknown. */
-export const breedWithin = (species: Species, breedId: string) =>
+const breedWithin = (species: Species, breedId: string) =>
   getBreed(breedId)?.species === species ? breedId : '';
 
 /** `savedBirthday` always stands, so that a pet that has since turned 30 can still be edited. */

@@ -5,7 +5,7 @@ import { themedStyles } from '@/hooks/layout/useTheme';
 import { AppText } from './AppText';
 
 /** Words to read, not to tap: so no gold and no outline, which are a button's. */
-export function PillTags({ labels }: { labels: readonly string[] }) {
+export function Tags({ labels }: { labels: readonly string[] }) {
   const styles = useStyles();
   return (
     <View style={styles.list}>
