@@ -1,8 +1,10 @@
 import { expect, test, type Locator, type Page } from '@playwright/test';
 
+import { expectAccessible } from '../support/access';
 import { button, openApp, storedRecords, tapsResumed, type Start } from '../support/app';
-import { pastResults } from '../support/identify';
+import { identifyAs, pastResults } from '../support/identify';
 import { aPet } from '../support/records';
+import { reply } from '../support/replies';
 import { SMALL_PHONE } from '../support/settings';
 
 const sheet = (page: Page) => page.getByRole('dialog');
@@ -107,6 +109,28 @@ test.describe('on a small phone, in Spanish at 200%', () => {
     await button(page, 'Cancelar').scrollIntoViewIfNeeded();
     await expect(button(page, 'Cancelar')).toBeInViewport({ ratio: 1 });
     await expect(button(page, 'Cerrar')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('Result’s sheets keep their control in view under the longest breed names', async ({
+    page,
+  }) => {
+    const longest = reply('dog', {
+      'Great Pyrenees': 0.55,
+      'American Staffordshire Terrier': 0.25,
+      'Petit Basset Griffon Vendeen': 0.15,
+    });
+    await identifyAs(page, longest, { ...large, records: { pets: [aPet()] } });
+    for (const [opener, control] of [
+      ['Compartir', button(page, /^Descargar/)],
+      ['Asignar a una mascota', button(page, 'Continuar')],
+      ['Comparar las razas', page.getByRole('radio').last()],
+    ] as const) {
+      await button(page, opener).click();
+      await expect(control).toBeInViewport({ ratio: 1 });
+      await tapsResumed(page);
+      await expectAccessible(page);
+      await button(page, 'Cerrar').click();
+    }
   });
 
   test('a toast shows its action whole', async ({ page }) => {

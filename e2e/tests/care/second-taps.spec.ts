@@ -21,11 +21,22 @@ async function centreOf(target: Locator) {
   return [x + width / 2, y + height / 2] as const;
 }
 
-/** As a finger does it: the second tap lands on the same spot, whatever has come to lie there. */
+/**
+ * As a finger does it: the second tap lands on the same spot, whatever has come to lie there. It is
+ * timed inside the page, so that a busy machine cannot make it late.
+ */
 async function doubleTap(page: Page, spot: readonly [number, number], gap: number) {
+  const second = await page.evaluateHandle(
+    ({ spot, gap }) => ({
+      landed: new Promise<void>((resolve) => {
+        const tapAgain = () => resolve((document.elementFromPoint(...spot) as HTMLElement).click());
+        addEventListener('click', () => setTimeout(tapAgain, gap), { once: true, capture: true });
+      }),
+    }),
+    { spot, gap },
+  );
   await page.mouse.click(...spot);
-  await page.waitForTimeout(gap);
-  await page.mouse.click(...spot);
+  await second.evaluate(({ landed }) => landed);
   await tapsResumed(page);
 }
 
