@@ -6,7 +6,7 @@ import { Bullet } from '@/components/ui/Bullet';
 import { Card } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/Row';
 import { Tags } from '@/components/ui/Tags';
-import { useBreedFacts } from '@/hooks/identify/useBreedFacts';
+import { useBreedFacts } from '@/hooks/useBreedFacts';
 import { useBreedText } from '@/hooks/useBreedText';
 
 import { BreedTraits } from './BreedTraits';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { BreedPortrait } from '@/components/portrait/BreedPortrait';
 import { AppText } from '@/components/ui/AppText';
-import { useBreedKind } from '@/hooks/identify/useBreedFacts';
+import { useBreedKind } from '@/hooks/useBreedFacts';
 import { themedStyles } from '@/hooks/layout/useTheme';
 import { useBreedText } from '@/hooks/useBreedText';
 

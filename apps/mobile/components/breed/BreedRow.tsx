@@ -2,7 +2,7 @@ import type { Article } from '@petbreed/catalog';
 
 import { BreedPortrait } from '@/components/portrait/BreedPortrait';
 import { Row } from '@/components/ui/Row';
-import { useBreedKind } from '@/hooks/identify/useBreedFacts';
+import { useBreedKind } from '@/hooks/useBreedFacts';
 import { useRoom } from '@/hooks/layout/useRoom';
 import { themedStyles } from '@/hooks/layout/useTheme';
 import { useBreedText } from '@/hooks/useBreedText';

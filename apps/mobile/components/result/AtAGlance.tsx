@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
-import { useBreedFacts } from '@/hooks/identify/useBreedFacts';
+import { useBreedFacts } from '@/hooks/useBreedFacts';
 import { themedStyles } from '@/hooks/layout/useTheme';
 import { useBreedText } from '@/hooks/useBreedText';
 import { openBreed } from '@/lib/navigation';

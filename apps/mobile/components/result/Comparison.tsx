@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { BreedPortrait } from '@/components/portrait/BreedPortrait';
 import { AppText } from '@/components/ui/AppText';
-import { useBreedFacts } from '@/hooks/identify/useBreedFacts';
+import { useBreedFacts } from '@/hooks/useBreedFacts';
 import { useRoom } from '@/hooks/layout/useRoom';
 import { themedStyles } from '@/hooks/layout/useTheme';
 import { useBreedText } from '@/hooks/useBreedText';
