@@ -24,8 +24,8 @@ const PRIOR_KEPT = { dog: 0.7, cat: 0.3 };
 
 /** Added to a logit, for the pets that people have more of than the photos do. */
 function commonness(name: string): number {
-  if (name === MIXED_BREED_NAME) return 0.85;
-  if (ORDINARY_CATS.includes(name)) return 1.65;
+  if (name === MIXED_BREED_NAME) return 1;
+  if (ORDINARY_CATS.includes(name)) return 1.75;
   return POPULAR_DOGS.includes(name) ? 0.45 : 0;
 }
 

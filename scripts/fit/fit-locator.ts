@@ -8,8 +8,8 @@ import { at } from './matrix';
 import type { Random } from './random';
 import { refine, type Example } from './softmax-regression';
 
-const COLLAGES = 400;
-const PULL = 0.4;
+const COLLAGES = 1200;
+const PULL = 2;
 
 /** Fits the scores "pet" and "not" for a token, which weighs as much as the patches in it. */
 export async function fitLocator(

@@ -11,8 +11,8 @@ const list = (text: string) => text.split(/,\s/);
 
 /** What the photo sets have few or none of is described in words. */
 const SUBJECTS = {
-  dog: list('dog, newborn puppy'),
-  cat: list('cat, newborn kitten'),
+  dog: list('dog, newborn puppy, baby puppy, two-week-old puppy, tiny puppy on a blanket'),
+  cat: list('cat, newborn kitten, baby kitten, two-week-old kitten, tiny kitten on a blanket'),
   none: list(`mop, string mop head, fur rug, shaggy carpet, sheepskin, fur coat, fluffy blanket, wig,
 ball of wool, feather duster, pompom, fluffy slippers, furry cushion, towel, hay bale, bread roll,
 muffin, fried chicken, plush toy, teddy bear, statue, person, baby, car, room, landscape, plant,
@@ -24,8 +24,8 @@ const SPECIES = ['dog', 'cat', 'none'] as const;
 
 const NAME_WEIGHT = 130;
 const PULL = 0.01;
-/** Taken off the logits of "none": people point the app at pets far more than at anything else. */
-const NONE_HANDICAP = 1;
+/** Taken off the first logits of "none": a tiny, blind thing is far likelier a kitten than a ferret. */
+const NONE_HANDICAP = 3;
 
 /**
  * Fits the chance of a dog, a cat or neither, each as the sum over its subjects. Every breed is a

@@ -10,6 +10,9 @@ const MAX_CANDIDATES = 3;
 const totalOf = (candidates: Candidate[]) =>
   candidates.reduce((total, { confidence }) => total + confidence, 0);
 
+/** Of the likelier one. */
+export const chanceOfSpecies = ({ dog, cat }: Scores) => Math.max(totalOf(dog), totalOf(cat));
+
 /** A mix still resembles something: its own chance is shared out among the breeds that follow. */
 function withResemblances(ranked: Candidate[]): Candidate[] {
   const [first, ...breeds] = ranked;

@@ -1,4 +1,4 @@
-import type { FailOnOptions, Metadata } from 'sharp';
+import type { Metadata, Sharp } from 'sharp';
 import { Refusal } from '../lib/refusal';
 import { decodeCost, MAX_EDGE } from './decode-cost';
 import { sharp } from './sharp';
@@ -51,8 +51,8 @@ export async function inspectPhoto(photo: Uint8Array): Promise<Metadata> {
   return header;
 }
 
-async function toPicture(photo: Uint8Array, failOn: FailOnOptions): Promise<Picture> {
-  const { data, info } = await sharp(photo, { failOn })
+async function toPicture(image: Sharp): Promise<Picture> {
+  const { data, info } = await image
     .autoOrient()
     .resize(LONG_EDGE, LONG_EDGE, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
@@ -76,14 +76,18 @@ async function missingShare(jpeg: Uint8Array, { space }: Metadata): Promise<numb
 /** For a JPEG that raised a warning: a camera's harmless oddity, or an end that is missing. */
 async function salvageJpeg(photo: Uint8Array, header: Metadata): Promise<Picture> {
   const ended = Buffer.concat([photo, JPEG_END]);
-  if ((await missingShare(ended, header)) > MAX_MISSING_SHARE) throw damaged();
-  return toPicture(ended, 'error');
+  const missing = await missingShare(ended, header);
+  if (missing > MAX_MISSING_SHARE) throw damaged();
+  // The grey rows are left out, since they would sway the answer.
+  const height = Math.ceil(header.height * (1 - missing));
+  const intact = { left: 0, top: 0, width: header.width, height };
+  return toPicture(sharp(ended, { failOn: 'error' }).extract(intact));
 }
 
 export function decodePhoto(photo: Uint8Array, header: Metadata): Promise<Picture> {
   const decoding =
     header.format === 'jpeg'
-      ? toPicture(photo, 'warning').catch(() => salvageJpeg(photo, header))
-      : toPicture(photo, 'error');
+      ? toPicture(sharp(photo, { failOn: 'warning' })).catch(() => salvageJpeg(photo, header))
+      : toPicture(sharp(photo, { failOn: 'error' }));
   return decoding.catch(() => Promise.reject(damaged()));
 }

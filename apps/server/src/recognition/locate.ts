@@ -6,15 +6,17 @@ type Size = Pick<Picture, 'width' | 'height'>;
 type Span = [start: number, end: number];
 
 /** The mean chance of "pet" around the likeliest patch, below which there is nothing to look at. */
-const ANIMAL_FROM = 0.25;
+const ANIMAL_FROM = 0.3;
 /** Of that peak: the chance from which a patch counts as part of the animal. */
-const EDGE_OF_ANIMAL = 0.5;
+const EDGE_OF_ANIMAL = 0.4;
 /** In patches. Ears and tails lie outside what is found. */
 const MARGIN = 1;
 /** An animal that fills more of the frame than this gains nothing from a closer look. */
 const MAX_SHARE_OF_FRAME = 0.5;
 /** Less than this many pixels a side holds too little detail to tell a breed. */
 const MIN_SIDE = 160;
+/** Of the short side. */
+const MIDDLE_SHARE = 0.7;
 
 const rowOf = (patch: number) => Math.floor(patch / PATCH_GRID);
 const columnOf = (patch: number) => patch % PATCH_GRID;
@@ -76,4 +78,11 @@ export function closerRegion(chances: Float32Array, picture: Size): Region | und
   const y = widen(down, shortSide, picture.height);
   const region = { left: x.offset, top: y.offset, width: x.length, height: y.length };
   return shareOfFrame(region, picture) > MAX_SHARE_OF_FRAME ? undefined : region;
+}
+
+/** Where people put what they photograph, for an animal that the patches do not pick out. */
+export function middleRegion({ width, height }: Size): Region {
+  const side = Math.ceil(MIDDLE_SHARE * Math.min(width, height));
+  const [left, top] = [Math.floor((width - side) / 2), Math.floor((height - side) / 2)];
+  return { left, top, width: side, height: side };
 }

@@ -1,31 +1,47 @@
 import type { IdentifyResponse } from '@petbreed/contract';
-import { toAnswer } from './answer';
+import { chanceOfSpecies, toAnswer } from './answer';
 import type { Picture } from './decode';
 import type { Head } from './head';
-import { closerRegion, shareOfFrame } from './locate';
+import { closerRegion, middleRegion, shareOfFrame } from './locate';
 import type { Encode } from './model/encoder';
 import { mix } from './vectors';
-import { viewOf } from './view';
+import { viewOf, type Framing } from './view';
 
-// A second look doubles a photo's cost, so only those whose first score is below these get one.
-const LOOK_CLOSER_BELOW = 0.7;
-const LOOK_AGAIN_BELOW = 0.4;
+// Each look costs as much as the first, so a photo gets another only below these scores.
+const SURE_OF_SPECIES = 0.9;
+const SURE_OF_BREED = 0.55;
+/** Below this, a frame in which no patch stands out is taken at its word. */
+const MAY_BE_A_PET = 0.02;
 
-/** Looks at the whole frame and, if that leaves doubt, again: at the animal alone, or mirrored. */
+/** Looks at the whole frame and, if that leaves doubt, again: at the animal alone, or in a mirror. */
 export function createRecognizer(head: Head, encode: Encode) {
+  const blend = (one: Float32Array, other: Float32Array, trustInOne = 0.5) =>
+    toAnswer(head.score(mix([one, other], [trustInOne, 1 - trustInOne])));
+
   return async (picture: Picture): Promise<IdentifyResponse> => {
-    const first = await encode(await viewOf(picture));
-    const answer = toAnswer(head.score(first.embedding));
-    const sureness = answer.candidates[0]?.confidence;
-    if (sureness && sureness >= LOOK_CLOSER_BELOW) return answer;
+    const look = async (framing: Framing) =>
+      (await encode(await viewOf(picture, framing))).embedding;
 
-    const region = closerRegion(head.locate(first), picture);
-    if (!region && (!sureness || sureness >= LOOK_AGAIN_BELOW)) return answer;
+    const frame = await encode(await viewOf(picture));
+    const scores = head.score(frame.embedding);
+    const answer = toAnswer(scores);
+    const speciesChance = chanceOfSpecies(scores);
 
-    const second = await encode(await viewOf(picture, { region, mirrored: true }));
-    // The smaller the animal, the less the whole frame has to say.
-    const trustInFirst = region ? shareOfFrame(region, picture) : 0.5;
-    const both = mix([first.embedding, second.embedding], [trustInFirst, 1 - trustInFirst]);
-    return toAnswer(head.score(both));
+    if (speciesChance < SURE_OF_SPECIES) {
+      const region =
+        closerRegion(head.locate(frame), picture) ??
+        (speciesChance >= MAY_BE_A_PET ? middleRegion(picture) : undefined);
+      // The frame could not make the animal out, so it has no say.
+      return region
+        ? blend(await look({ region }), await look({ region, mirrored: true }))
+        : answer;
+    }
+
+    if ((answer.candidates[0]?.confidence ?? 0) >= SURE_OF_BREED) return answer;
+    const region = closerRegion(head.locate(frame), picture);
+    // The smaller the animal, the less the frame has to say.
+    return region
+      ? blend(frame.embedding, await look({ region }), shareOfFrame(region, picture))
+      : blend(frame.embedding, await look({ mirrored: true }));
   };
 }

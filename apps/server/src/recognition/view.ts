@@ -3,6 +3,11 @@ import type { Picture } from './decode';
 import { VIEW_SIDE } from './model/onnx/transformer';
 import { sharp } from './sharp';
 
+export interface Framing {
+  region?: Region;
+  mirrored?: boolean;
+}
+
 /** Of 255. Even the highlights of an underexposed photo are darker than this. */
 const DARK_BELOW = 128;
 /** Past this, there is only noise to bring out. */
@@ -18,7 +23,7 @@ function brightened(view: Uint8Array): Uint8Array {
 /** What the model sees: a region, or the whole picture, squeezed into a square. Nothing is cut off. */
 export async function viewOf(
   { pixels, width, height }: Picture,
-  { region, mirrored = false }: { region?: Region | undefined; mirrored?: boolean } = {},
+  { region, mirrored = false }: Framing = {},
 ): Promise<Uint8Array> {
   const view = await sharp(pixels, { raw: { width, height, channels: 3 } })
     .extract(region ?? { left: 0, top: 0, width, height })

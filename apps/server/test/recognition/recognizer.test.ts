@@ -40,29 +40,52 @@ test.each([
   expect((await recognize([scores], chances)).views).toHaveLength(1);
 });
 
-test('a small animal that the frame hides is named by the closer look', async () => {
+test('the closer look at a small animal outweighs an unsure frame', async () => {
   const { views, first } = await recognize(
     [
-      [0, 0],
+      [0.5, 0.5],
       [0, 1],
     ],
     smallAnimal,
   );
   expect(views[1].every((value) => value === 255)).toBe(true);
-  expect(first.name).toBe('Boxer');
-  expect(first.confidence).toBeGreaterThan(0.8);
+  expect(first).toEqual({ name: 'Boxer', confidence: expect.closeTo(0.95, 1) });
+});
+
+test('a frame that missed the animal has no say', async () => {
+  const { first } = await recognize(
+    [
+      [0, 0],
+      [0, 1],
+      [0.5, 0.5],
+    ],
+    smallAnimal,
+  );
+  expect(first).toEqual({ name: 'Boxer', confidence: 0.75 });
+});
+
+test('a frame that may hold a pet, though no patch stands out, is seen again in the middle', async () => {
+  const { first } = await recognize(
+    [
+      [0.1, 0],
+      [1, 0],
+      [0.5, 0.5],
+    ],
+    noAnimal,
+  );
+  expect(first).toEqual({ name: 'Pug', confidence: 0.75 });
 });
 
 test('a toss-up is seen again in a mirror, and both looks count alike', async () => {
   const { views, first } = await recognize(
     [
-      [0.375, 0.25],
-      [0.125, 0.75],
+      [0.5, 0.5],
+      [0.25, 0.75],
     ],
     noAnimal,
   );
   expect([views[0][0], views[1][0]]).toEqual([255, 0]);
-  expect(first).toEqual({ name: 'Boxer', confidence: 0.5 });
+  expect(first).toEqual({ name: 'Boxer', confidence: 0.625 });
 });
 
 test('an underexposed photo is brightened, and a dark animal in a lit room is not', async () => {
