@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Pet breed recognition service
-  version: 0.1.0
+  version: 0.2.0
   description: Tells which cat or dog breeds a photo looks like. The photo is never kept.
 paths:
   /identify:
