@@ -5,7 +5,7 @@ import type { StoredHead } from '@petbreed/server/recognition/head';
 import { storeLinear } from '@petbreed/server/recognition/linear';
 import { ENCODER } from '@petbreed/server/recognition/model/encoder';
 import { runTool } from '../command-line';
-import { ALTERATIONS } from '../photos/alterations';
+import { ALTERATIONS, faceless } from '../photos/alterations';
 import { readLabelledPhotos, spreadSample } from '../photos/labelled-photos';
 import { drawBlankPhotos } from './blank-photos';
 import { breedClasses, withMixedBreed } from './classes';
@@ -22,6 +22,8 @@ const HEAD_FILE = new URL('../../apps/server/src/recognition/head.json', import.
 const MISLABELLED_SET = 'shelter-cats';
 /** Blurred copies teach the head that a shaky photo is no sign of any breed. */
 const BLURRED_SHARE = 1 / 16;
+/** Copies without a face teach it to tell a cat from a dog by the rest. */
+const BODIES_PER_SPECIES = 500;
 
 await runTool(async () => {
   const folders = process.argv.slice(2);
@@ -47,12 +49,18 @@ await runTool(async () => {
     candidates,
     photos.filter(({ split }) => split !== 'train'),
   );
+  console.error(
+    `Fitting on ${distinct.length} photos, without ${candidates.length - distinct.length} near duplicates`,
+  );
   const toBlur = spreadSample(distinct, distinct.length * BLURRED_SHARE);
   const training = [...distinct, ...(await embedPhotos(toBlur, ALTERATIONS.blur))];
-  console.error(
-    `Fitting on ${distinct.length} photos and ${toBlur.length} blurred copies, without ` +
-      `${candidates.length - distinct.length} near duplicates`,
+  const toCut = (['dog', 'cat'] as const).flatMap((species) =>
+    spreadSample(
+      distinct.filter((photo) => photo.species === species),
+      BODIES_PER_SPECIES,
+    ),
   );
+  const bodies = await embedPhotos(toCut, faceless);
 
   async function breedLayer(species: Species, named = classes[species]) {
     const isOfSpecies = (photo: EmbeddedPhoto) => photo.species === species;
@@ -66,7 +74,7 @@ await runTool(async () => {
 
   const head: StoredHead = {
     encoder: ENCODER.sha256,
-    species: await fitSpecies(classes, training, embedTexts),
+    species: await fitSpecies(classes, [...training, ...bodies], embedTexts),
     dog: await breedLayer('dog', withMixedBreed(classes.dog)),
     cat: await breedLayer('cat'),
     locator: storeLinear(await fitLocator(distinct, encode, seededRandom('collages'))),

@@ -46,3 +46,11 @@ export const ALTERATIONS = {
 
 export const asPhoneUpload = (path: string) =>
   asUpload(sharp(path).resize(1024, 1024, { fit: 'inside' }));
+
+/** The lower half, any way up: mostly a body with no face, as an animal is when curled up asleep. */
+export const faceless: Alteration = async (photo, turn) => {
+  const { width, height } = await sharp(photo).metadata();
+  const top = Math.round(height * 0.45);
+  const body = sharp(photo).extract({ left: 0, top, width, height: height - top });
+  return asUpload(body.rotate(90 * (turn % 4)));
+};

@@ -11,8 +11,6 @@ const ANIMAL_FROM = 0.3;
 const EDGE_OF_ANIMAL = 0.4;
 /** In patches. Ears and tails lie outside what is found. */
 const MARGIN = 1;
-/** An animal that fills more of the frame than this gains nothing from a closer look. */
-const MAX_SHARE_OF_FRAME = 0.5;
 /** Less than this many pixels a side holds too little detail to tell a breed. */
 const MIN_SIDE = 160;
 /** Of the short side. */
@@ -65,8 +63,8 @@ function widen([start, end]: Span, wanted: number, size: number) {
 export const shareOfFrame = (region: Size, picture: Size) =>
   (region.width * region.height) / (picture.width * picture.height);
 
-/** Where to look closer, given each patch's chance of showing a pet; nowhere, if the frame will do. */
-export function closerRegion(chances: Float32Array, picture: Size): Region | undefined {
+/** Where the animal is, given each patch's chance of showing a pet; nowhere, if none stands out. */
+export function animalRegion(chances: Float32Array, picture: Size): Region | undefined {
   const found = animalPatches(chances);
   if (found.length === 0) return undefined;
 
@@ -76,8 +74,7 @@ export function closerRegion(chances: Float32Array, picture: Size): Region | und
   const shortSide = Math.max(MIN_SIDE, 0.75 * Math.max(across[1] - across[0], down[1] - down[0]));
   const x = widen(across, shortSide, picture.width);
   const y = widen(down, shortSide, picture.height);
-  const region = { left: x.offset, top: y.offset, width: x.length, height: y.length };
-  return shareOfFrame(region, picture) > MAX_SHARE_OF_FRAME ? undefined : region;
+  return { left: x.offset, top: y.offset, width: x.length, height: y.length };
 }
 
 /** Where people put what they photograph, for an animal that the patches do not pick out. */

@@ -2,7 +2,7 @@ import type { IdentifyResponse } from '@petbreed/contract';
 import { chanceOfSpecies, toAnswer } from './answer';
 import type { Picture } from './decode';
 import type { Head } from './head';
-import { closerRegion, middleRegion, shareOfFrame } from './locate';
+import { animalRegion, middleRegion, shareOfFrame } from './locate';
 import type { Encode } from './model/encoder';
 import { mix } from './vectors';
 import { viewOf, type Framing } from './view';
@@ -12,6 +12,8 @@ const SURE_OF_SPECIES = 0.9;
 const SURE_OF_BREED = 0.55;
 /** Below this, a frame in which no patch stands out is taken at its word. */
 const MAY_BE_A_PET = 0.02;
+/** The breed of an animal that fills more of the frame than this gains nothing from a closer look. */
+const MAX_SHARE_OF_FRAME = 0.5;
 
 /** Looks at the whole frame and, if that leaves doubt, again: at the animal alone, or in a mirror. */
 export function createRecognizer(head: Head, encode: Encode) {
@@ -29,7 +31,7 @@ export function createRecognizer(head: Head, encode: Encode) {
 
     if (speciesChance < SURE_OF_SPECIES) {
       const region =
-        closerRegion(head.locate(frame), picture) ??
+        animalRegion(head.locate(frame), picture) ??
         (speciesChance >= MAY_BE_A_PET ? middleRegion(picture) : undefined);
       // The frame could not make the animal out, so it has no say.
       return region
@@ -38,10 +40,11 @@ export function createRecognizer(head: Head, encode: Encode) {
     }
 
     if ((answer.candidates[0]?.confidence ?? 0) >= SURE_OF_BREED) return answer;
-    const region = closerRegion(head.locate(frame), picture);
+    const region = animalRegion(head.locate(frame), picture);
+    const share = region ? shareOfFrame(region, picture) : 1;
     // The smaller the animal, the less the frame has to say.
-    return region
-      ? blend(frame.embedding, await look({ region }), shareOfFrame(region, picture))
+    return region && share <= MAX_SHARE_OF_FRAME
+      ? blend(frame.embedding, await look({ region }), share)
       : blend(frame.embedding, await look({ mirrored: true }));
   };
 }

@@ -76,13 +76,16 @@ test('a frame that may hold a pet, though no patch stands out, is seen again in 
   expect(first).toEqual({ name: 'Pug', confidence: 0.75 });
 });
 
-test('a toss-up is seen again in a mirror, and both looks count alike', async () => {
+test.each([
+  ['none', noAnimal],
+  ['one that fills the frame', new Float32Array(196).fill(1)],
+])('a toss-up is seen again in a mirror when the animal found is %s', async (_name, chances) => {
   const { views, first } = await recognize(
     [
       [0.5, 0.5],
       [0.25, 0.75],
     ],
-    noAnimal,
+    chances,
   );
   expect([views[0][0], views[1][0]]).toEqual([255, 0]);
   expect(first).toEqual({ name: 'Boxer', confidence: 0.625 });
