@@ -80,7 +80,7 @@ function CandidateRow({ candidate, species }: { candidate: Candidate; species: S
           </AppText>
         </View>
       </View>
-      {article && <Icon name="chevron-forward" size={18} />}
+      {article && !largeText && <Icon name="chevron-forward" size={18} />}
     </>
   );
 
@@ -93,7 +93,8 @@ function CandidateRow({ candidate, species }: { candidate: Candidate; species: S
   return (
     <Touchable
       role="link"
-      aria-label={`${text.scored(candidate)}, ${note}`}
+      // Voice control needs the words in the order shown, which large text changes.
+      aria-label={largeText ? undefined : `${text.scored(candidate)}, ${note}`}
       onPress={() => openBreed(article)}
       style={styles.row}
     >

@@ -95,7 +95,7 @@ export function Sheet({ visible, title, onClose, onClosed, footer, children }: S
               // Above a footer there may be no control for a keyboard to scroll by.
               tabIndex={footer ? 0 : undefined}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.content, !footer && aboveHomeBar]}
+              contentContainerStyle={[styles.content, footer ? styles.aboveFooter : aboveHomeBar]}
             >
               {children}
             </ScrollView>
@@ -132,6 +132,13 @@ const useStyles = themedStyles(({ colors, radius, space, size }) => ({
   },
   heading: { flexDirection: 'row', gap: space.md },
   title: { flex: 1, alignSelf: 'center' },
-  footer: { paddingHorizontal: space.lg, paddingTop: space.md, gap: space.md },
+  aboveFooter: { paddingBottom: space.md },
+  footer: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    gap: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+  },
   content: { paddingHorizontal: space.lg, paddingTop: space.xs, gap: space.md },
 }));
