@@ -73,17 +73,19 @@ export async function startRecognition({
 }: RecognitionOptions): Promise<Recognition> {
   // A worker has only a copy of the environment, which native code does not see.
   turnTelemetryOff();
-  // Threads within a worker answer a lone photo sooner, but cost a quarter more work. So one
-  // worker has them and goes first, and the others each keep to a core.
+  // Threads within a worker answer a lone photo sooner, but four of them cost half as much work
+  // again. So one worker has them, and is passed over under load for those that keep to a core.
+  // Two threads waste too little to be worth a further worker's memory.
   const workerCount = Math.min(cores, MAX_WORKERS);
-  const workers = Array.from({ length: workerCount }, (_, index) =>
-    startWorker(workerFile, { modelDir, threads: index === 0 ? Math.min(cores, MAX_THREADS) : 1 }),
-  );
+  const start = (threads: number) => startWorker(workerFile, { modelDir, threads });
+  const singles = Array.from({ length: cores > 2 ? workerCount : cores - 1 }, () => start(1));
+  const workers = [start(Math.min(cores, MAX_THREADS)), ...singles];
   await Promise.all(workers.map((worker) => worker.run(WARM_UP_PICTURE)));
 
   const idle = new Set(workers);
   async function runOnIdleWorker(picture: Picture) {
-    const worker = workers.find((each) => idle.has(each));
+    const byPreference = queue.activeCount === 1 ? workers : workers.toReversed();
+    const worker = byPreference.find((each) => idle.has(each));
     if (!worker) throw new Error('The queue let more photos through than there are workers.');
     idle.delete(worker);
     return worker.run(picture).finally(() => idle.add(worker));

@@ -9,11 +9,13 @@ import { viewOf, type Framing } from './view';
 
 // Each look costs as much as the first, so a photo gets another only below these scores.
 const SURE_OF_SPECIES = 0.9;
-const SURE_OF_BREED = 0.55;
-/** Below this, a frame in which no patch stands out is taken at its word. */
+const SURE_OF_BREED = 0.5;
+/** Below this chance, the frame is believed unless something in it is too small for it to judge. */
 const MAY_BE_A_PET = 0.02;
-/** The breed of an animal that fills more of the frame than this gains nothing from a closer look. */
-const MAX_SHARE_OF_FRAME = 0.5;
+
+// Shares of the frame.
+const TINY_ANIMAL = 0.2;
+const SMALL_ANIMAL = 0.5;
 
 /** Looks at the whole frame and, if that leaves doubt, again: at the animal alone, or in a mirror. */
 export function createRecognizer(head: Head, encode: Encode) {
@@ -28,23 +30,21 @@ export function createRecognizer(head: Head, encode: Encode) {
     const scores = head.score(frame.embedding);
     const answer = toAnswer(scores);
     const speciesChance = chanceOfSpecies(scores);
+    const breedChance = answer.candidates[0]?.confidence ?? 0;
+    if (speciesChance >= SURE_OF_SPECIES && breedChance >= SURE_OF_BREED) return answer;
+
+    const animal = animalRegion(head.locate(frame), picture);
+    const share = animal ? shareOfFrame(animal, picture) : 1;
+    if (speciesChance < MAY_BE_A_PET && share > TINY_ANIMAL) return answer;
 
     if (speciesChance < SURE_OF_SPECIES) {
-      const region =
-        animalRegion(head.locate(frame), picture) ??
-        (speciesChance >= MAY_BE_A_PET ? middleRegion(picture) : undefined);
       // The frame could not make the animal out, so it has no say.
-      return region
-        ? blend(await look({ region }), await look({ region, mirrored: true }))
-        : answer;
+      const region = animal ?? middleRegion(picture);
+      return blend(await look({ region }), await look({ region, mirrored: true }));
     }
-
-    if ((answer.candidates[0]?.confidence ?? 0) >= SURE_OF_BREED) return answer;
-    const region = animalRegion(head.locate(frame), picture);
-    const share = region ? shareOfFrame(region, picture) : 1;
     // The smaller the animal, the less the frame has to say.
-    return region && share <= MAX_SHARE_OF_FRAME
-      ? blend(frame.embedding, await look({ region }), share)
+    return animal && share <= SMALL_ANIMAL
+      ? blend(frame.embedding, await look({ region: animal }), share)
       : blend(frame.embedding, await look({ mirrored: true }));
   };
 }
