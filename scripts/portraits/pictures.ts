@@ -40,6 +40,7 @@ export function indexSource(pictures: Picture[]): string {
   return [
     '// Written by `npm run portraits`.',
     '/* eslint-disable @typescript-eslint/no-require-imports */',
+    '// prettier-ignore',
 
     'export const portraits = new Map<string, { backdrop: string; load: () => number }>([',
     ...pictures.map(

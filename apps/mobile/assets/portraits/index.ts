@@ -1,5 +1,6 @@
 // Written by `npm run portraits`.
 /* eslint-disable @typescript-eslint/no-require-imports */
+// prettier-ignore
 export const portraits = new Map<string, { backdrop: string; load: () => number }>([
   ['abyssinian', { backdrop: '#8D7FA8', load: () => require('./abyssinian-b7a6878a.webp') }],
   ['affenpinscher', { backdrop: '#6E95BA', load: () => require('./affenpinscher-b6c52af2.webp') }],
