@@ -41,7 +41,6 @@ export function indexSource(pictures: Picture[]): string {
     '// Written by `npm run portraits`.',
     '/* eslint-disable @typescript-eslint/no-require-imports */',
     '// prettier-ignore',
-
     'export const portraits = new Map<string, { backdrop: string; load: () => number }>([',
     ...pictures.map(
       ({ id, backdrop, file }) =>
