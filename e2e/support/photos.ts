@@ -13,7 +13,7 @@ export const plainJpeg = (width = 640, height = 480) =>
     .jpeg()
     .toBuffer();
 
-/** The paths of a breed's photos that the recogniser was not fitted on. */
+/** The paths of a breed's photos that the recognizer was not fitted on. */
 export function photosOf(breed: string): string[] {
   return readFileSync(join(PHOTOS_DIR!, 'index.tsv'), 'utf8')
     .split('\n')

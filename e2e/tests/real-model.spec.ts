@@ -6,7 +6,7 @@ import { verdict } from '../support/identify';
 import { PHOTOS_DIR, pickPhoto } from '../support/photos';
 import { skips } from '../support/settings';
 
-// From the `check` photos, which the recogniser was not fitted on.
+// From the `check` photos, which the recognizer was not fitted on.
 const BEAGLE = 'check/oxford/33422cb1bdeb.webp';
 const CAR = 'check/not-pets/a289c4c7f9ef.webp';
 

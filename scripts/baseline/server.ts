@@ -1,4 +1,4 @@
-// The stock classifier behind our own HTTP layer, so that only the recognisers differ.
+// The stock classifier behind our own HTTP layer, so that only the recognizers differ.
 import { createApp } from '@petbreed/server/app';
 import { listen } from '@petbreed/server/lib/listen';
 import { openModel } from '@petbreed/server/recognition/model/onnx/runtime';

@@ -1,6 +1,6 @@
 import { DataType, Graph } from '@petbreed/server/recognition/model/onnx/graph';
 import { openModel } from '@petbreed/server/recognition/model/onnx/runtime';
-import { concatenate, scale, splitRows } from '@petbreed/server/recognition/vectors';
+import { concatenate, scale, splitRows, weightedSum } from '@petbreed/server/recognition/vectors';
 import { CholeskyDecomposition, Matrix as DenseMatrix } from 'ml-matrix';
 
 /** A list of rows of one length. */
@@ -39,7 +39,7 @@ export const transposedTimes = openProduct(1, 0);
 
 /** `a + factor × b` */
 export const plus = (a: Float32Array, b: Float32Array, factor = 1) =>
-  a.map((value, index) => value + factor * (b[index] ?? 0));
+  weightedSum([a, b], [1, factor]);
 
 export const meanRow = (rows: Matrix) =>
   scale(

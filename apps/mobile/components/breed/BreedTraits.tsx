@@ -10,7 +10,7 @@ import { openBreed } from '@/lib/navigation';
 
 import { BreedRow } from './BreedRow';
 
-/** How to recognise a breed. Each lookalike is a link in the text, and a portrait below it. */
+/** How to recognize a breed. Each lookalike is a link in the text, and a portrait below it. */
 export const BreedTraits = memo(function BreedTraits({ article }: { article: Article }) {
   const { t, i18n } = useTranslation();
   const styles = useStyles();

@@ -1,7 +1,7 @@
 import type { Scores } from './answer';
 import { loadLinear, scoresOf, type StoredLinear } from './linear';
 import { ENCODER, type Encoding } from './model/encoder';
-import { mix, sum } from './vectors';
+import { weightedSum, sum } from './vectors';
 
 /** A layer that scores an embedding, and what each of its scores is for. */
 interface NamedLayer {
@@ -24,11 +24,11 @@ export interface StoredHead {
 /** Every token of a pet's photo has absorbed some of the pet, so each is judged against their mean. */
 export function locatorFeatures({ tokens, tokenOfPatch }: Encoding): Float32Array[] {
   const shares = tokens.map((_, index) => tokenOfPatch.filter((token) => token === index).length);
-  const mean = mix(
+  const mean = weightedSum(
     tokens,
     shares.map((patches) => patches / tokenOfPatch.length),
   );
-  return tokens.map((token) => mix([token, mean], [1, -1]));
+  return tokens.map((token) => weightedSum([token, mean], [1, -1]));
 }
 
 export function loadHead(stored: StoredHead) {

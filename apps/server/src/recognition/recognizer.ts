@@ -4,7 +4,7 @@ import type { Picture } from './decode';
 import type { Head } from './head';
 import { animalRegion, middleRegion, shareOfFrame } from './locate';
 import type { Encode } from './model/encoder';
-import { mix } from './vectors';
+import { weightedSum } from './vectors';
 import { viewOf, type Framing } from './view';
 
 // Each look costs as much as the first, so a photo gets another only below these scores.
@@ -20,7 +20,7 @@ const SMALL_ANIMAL = 0.5;
 /** Looks at the whole frame and, if that leaves doubt, again: at the animal alone, or in a mirror. */
 export function createRecognizer(head: Head, encode: Encode) {
   const blend = (one: Float32Array, other: Float32Array, trustInOne = 0.5) =>
-    toAnswer(head.score(mix([one, other], [trustInOne, 1 - trustInOne])));
+    toAnswer(head.score(weightedSum([one, other], [trustInOne, 1 - trustInOne])));
 
   return async (picture: Picture): Promise<IdentifyResponse> => {
     const look = async (framing: Framing) =>

@@ -14,16 +14,15 @@ export function scale(vector: Float32Array, factor: number): Float32Array {
 
 export const unit = (vector: Float32Array) => scale(vector, 1 / Math.sqrt(dot(vector, vector)));
 
-/** The sum of the vectors, each times its weight. */
-export function mix(vectors: Float32Array[], weights: number[]): Float32Array {
-  const mixed = new Float32Array(vectors[0]?.length ?? 0);
+export function weightedSum(vectors: Float32Array[], weights: number[]): Float32Array {
+  const total = new Float32Array(vectors[0]?.length ?? 0);
   vectors.forEach((vector, which) => {
     const weight = weights[which] ?? 0;
-    for (let index = 0; index < mixed.length; index++) {
-      mixed[index] = (mixed[index] ?? 0) + weight * (vector[index] ?? 0);
+    for (let index = 0; index < total.length; index++) {
+      total[index] = (total[index] ?? 0) + weight * (vector[index] ?? 0);
     }
   });
-  return mixed;
+  return total;
 }
 
 export function sum(values: Float32Array): number {
