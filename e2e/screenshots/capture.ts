@@ -7,6 +7,7 @@ import { button, openApp, openTab } from '../support/app';
 import { verdict } from '../support/identify';
 import { pickPhoto } from '../support/photos';
 import { aPet, aReminder } from '../support/records';
+import { answerWith, REPLIES } from '../support/replies';
 import { ROOT } from '../support/settings';
 
 const FOLDER = join(ROOT, 'docs/screenshots');
@@ -34,7 +35,7 @@ async function capture(page: Page, name: string) {
     .toFile(join(FOLDER, `${name}.png`));
 }
 
-test('the README’s screenshots, with the model’s own answer to a drawn mix', async ({ page }) => {
+test('the README’s screenshots, with an example answer for a drawn mix', async ({ page }) => {
   const dog = await sharp(join(import.meta.dirname, 'dog.svg'))
     .jpeg()
     .toBuffer();
@@ -52,6 +53,7 @@ test('the README’s screenshots, with the model’s own answer to a drawn mix',
   await expect(button(page, 'Take photo')).toBeVisible();
   await capture(page, 'identify');
 
+  await answerWith(page, REPLIES.mix);
   await pickPhoto(page, dog);
   await expect(verdict(page)).toContainText('Probably a mix');
   await expect(page.getByRole('switch', { name: 'Save to history' })).toBeChecked();
