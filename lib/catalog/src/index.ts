@@ -23,6 +23,7 @@ export const {
   matchBreed,
   searchBreeds,
   breedMeantBy,
+  prepareSearch,
   lookalikesOf,
   linkedTraits,
 } = createBreedIndex(bundled, spanish);

@@ -1,4 +1,4 @@
-import { searchBreeds, type Species } from '@petbreed/catalog';
+import { prepareSearch, searchBreeds, type Species } from '@petbreed/catalog';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -24,7 +24,12 @@ export default function EncyclopediaScreen() {
   return (
     <Screen title={t('common.tabs.encyclopedia')} layout="fixed">
       <View style={styles.controls}>
-        <SearchField label={t('breed.search')} value={query} onChange={setQuery} />
+        <SearchField
+          label={t('breed.search')}
+          value={query}
+          onChange={setQuery}
+          onFocus={prepareSearch}
+        />
         <SpeciesFilter value={species} onChange={setSpecies} />
       </View>
       <BreedList articles={matches} lettered={settledQuery.trim() === ''} />

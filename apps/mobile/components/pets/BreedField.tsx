@@ -3,6 +3,7 @@ import {
   getBreed,
   isBreed,
   mixedBreed,
+  prepareSearch,
   searchBreeds,
   type Article,
   type Species,
@@ -57,7 +58,12 @@ export function BreedField({ species }: { species: Species }) {
 
   return (
     <Field label={t('pets.editor.breed')} hint={filter.trim() && !settled ? found : undefined}>
-      <SearchField label={t('pets.editor.filterBreeds')} value={filter} onChange={search} />
+      <SearchField
+        label={t('pets.editor.filterBreeds')}
+        value={filter}
+        onChange={search}
+        onFocus={prepareSearch}
+      />
       <PickerControl
         // A native picker holds its selection by position, so a new list gets a new picker.
         key={filter}

@@ -13,9 +13,10 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChange: (value: string) => void;
+  onFocus: () => void;
 }
 
-export function SearchField({ label, value, onChange }: SearchFieldProps) {
+export function SearchField({ label, value, onChange, onFocus }: SearchFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -32,7 +33,10 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
         selectionColor={colors.accent}
         value={value}
         onChangeText={onChange}
-        onFocus={() => setFocused(true)}
+        onFocus={() => {
+          setFocused(true);
+          onFocus();
+        }}
         onBlur={() => setFocused(false)}
         allowFontScaling={false}
         autoCapitalize="none"

@@ -104,5 +104,8 @@ export function createSearch({ breeds, breedText, matchBreed }: Catalogue) {
     return namedInFull(words).find((article) => found.includes(article));
   }
 
-  return { searchBreeds, breedMeantBy };
+  /** Builds the index ahead of the first query, which would otherwise wait for it. */
+  const prepareSearch = () => void textIndex();
+
+  return { searchBreeds, breedMeantBy, prepareSearch };
 }
